@@ -1,0 +1,41 @@
+// Tests assert en-US dates. ICU reads the locale when a process starts, so this applies to Jest's workers only.
+process.env.LC_ALL = "en_US.UTF-8";
+
+const sharedConfig = {
+  testEnvironment: "<rootDir>/test/support/TimeZoneEnvironment.js",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+};
+
+/** Returns a transform that compiles like Metro does for `platform`, with the React Compiler on. */
+function createTransform(platform) {
+  const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
+  return { "\\.[jt]sx?$": ["babel-jest", { caller }] };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    transform: createTransform(platform),
+    transformIgnorePatterns: [
+      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeModules.ts"],
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: ["<rootDir>/test/(lib|scripts)/"],
+  };
+}
+
+module.exports = {
+  // A memory limit also makes Jest use a worker for a single test file, which the locale above requires.
+  workerIdleMemoryLimit: "1500MB",
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: "lib", testMatch: ["<rootDir>/test/{lib,scripts}/**/*.test.ts"] },
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};
