@@ -1,0 +1,37 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc";
+
+dayjs.extend(utc);
+
+/** A calendar date without a time zone, as YYYY-MM-DD. String order is chronological order. */
+export type IsoDate = string;
+
+/** A wall-clock time, as HH:mm. */
+export type TimeOfDay = string;
+
+const ISO_DATE_FORMAT = "YYYY-MM-DD";
+
+/** Returns `date` plus `dayCount` days. The arithmetic is in UTC, where every day has 24 hours. */
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return dayjs.utc(date).add(dayCount, "day").format(ISO_DATE_FORMAT);
+}
+
+/** Returns the days from `startDate` to `endDate`: negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
+}
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function getLocalDate(instant: Date): IsoDate {
+  return dayjs(instant).format(ISO_DATE_FORMAT);
+}
+
+/** Returns the wall-clock time of `instant` in the device's time zone. */
+export function getLocalTime(instant: Date): TimeOfDay {
+  return dayjs(instant).format("HH:mm");
+}
+
+/** Returns the instant at which the device's clock shows `time` on `date`. */
+export function getLocalInstant(date: IsoDate, time: TimeOfDay): Date {
+  return dayjs(`${date}T${time}`).toDate();
+}
