@@ -49,7 +49,8 @@ export type Variety = Targets &
     settingsBasis: "species" | "group";
     /** Percentage of the starting weight that an egg should have lost by hatch day. */
     weightLossTarget: Range;
-    sourceIds: { period: string[]; settings: string[]; eggs: string[] };
+    /** `names` credits the taxonomy and, for a breed, the list that names it. */
+    sourceIds: { period: string[]; settings: string[]; eggs: string[]; names: string[] };
     externalTaxonId: number | null;
   };
 

@@ -4,6 +4,7 @@ import { DAY_LIMITS, HUMIDITY_LIMITS, isInRange, type Range, TEMPERATURE_LIMITS_
 
 const textCell = z.string().trim().min(1, "expected a value");
 const idCell = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "expected a kebab-case id");
+const scientificNameCell = z.string().regex(/^[A-Z][a-z]+ [a-z]+$/, "expected a binomial name");
 const listCell = z.string().transform((cell) => (cell === "" ? [] : cell.split(";")));
 const requiredListCell = textCell.pipe(listCell);
 const numberCell = z
@@ -16,6 +17,10 @@ const rangeCell = z
   .regex(/^\d+(\.\d+)?(-\d+(\.\d+)?)?$/, "expected a number or min-max")
   .transform(parseRange)
   .refine(({ min, max }) => min <= max, "expected min <= max");
+const integerRangeCell = z
+  .string()
+  .regex(/^[\d-]+$/, "expected an integer or min-max")
+  .pipe(rangeCell);
 const temperatureCell = numberCell.pipe(createLimitsSchema(TEMPERATURE_LIMITS_F));
 const humidityCell = integerCell.pipe(createLimitsSchema(HUMIDITY_LIMITS));
 const dayCell = integerCell.pipe(createLimitsSchema(DAY_LIMITS));
@@ -41,17 +46,18 @@ export const sourceRowSchema = z.strictObject({
 export const profileRowSchema = z
   .strictObject({
     id: idCell,
-    basis: z.enum(["species", "group"]),
     incTempF: temperatureCell,
     incTempRangeF: rangeCell,
     incRH: humidityCell,
-    incRHRange: rangeCell,
+    incRHRange: integerRangeCell,
     hatchTempF: temperatureCell,
     hatchTempRangeF: rangeCell,
     hatchRH: humidityCell,
-    hatchRHRange: rangeCell,
+    hatchRHRange: integerRangeCell,
     weightLossRange: rangeCell,
     sources: requiredListCell,
+    /** Ids of the species that `sources` name. For any other species the settings are those of its group. */
+    publishedFor: listCell,
   })
   .superRefine((row, context) => {
     for (const [valueColumn, rangeColumn] of RANGE_COLUMNS) {
@@ -68,14 +74,13 @@ export const speciesRowSchema = z
     description: allowEmpty(textCell),
     group: textCell,
     family: textCell,
-    scientificName: z.string().regex(/^[A-Z][a-z]+ [a-z]+$/, "expected a binomial name"),
+    scientificName: scientificNameCell,
     profile: idCell,
     periodDays: dayCell,
     shortestPeriodDays: dayCell,
     periodBasis: z.enum(["keeper", "wildNest"]),
     periodSources: requiredListCell,
-    clutchSize: allowEmpty(rangeCell),
-    eggsPerYear: allowEmpty(integerCell),
+    clutchSize: integerRangeCell,
     eggWeightGrams: allowEmpty(numberCell),
     eggSources: requiredListCell,
     shell: z.enum(SHELL_KINDS),
@@ -83,22 +88,27 @@ export const speciesRowSchema = z
   .refine((row) => row.shortestPeriodDays <= row.periodDays, {
     path: ["shortestPeriodDays"],
     error: "expected at most periodDays",
-  })
-  .refine((row) => row.clutchSize !== null || row.eggsPerYear !== null, {
-    path: ["clutchSize"],
-    error: "expected a value when eggsPerYear is empty",
   });
 
-export const breedRowSchema = z.strictObject({
-  id: idCell,
-  name: textCell,
-  aliases: listCell,
-  species: idCell,
-  eggsPerYear: allowEmpty(integerCell),
-  eggWeightGrams: allowEmpty(numberCell),
-  eggSources: requiredListCell,
-  shell: allowEmpty(z.enum(SHELL_KINDS)),
-});
+/** An empty `shell`, `scientificName` or `periodDays` is inherited from the row that `species` names. */
+export const breedRowSchema = z
+  .strictObject({
+    id: idCell,
+    name: textCell,
+    aliases: listCell,
+    species: idCell,
+    eggsPerYear: allowEmpty(integerCell),
+    eggWeightGrams: allowEmpty(numberCell),
+    shell: allowEmpty(z.enum(SHELL_KINDS)),
+    sources: requiredListCell,
+    scientificName: allowEmpty(scientificNameCell),
+    periodDays: allowEmpty(dayCell),
+    periodSources: listCell,
+  })
+  .refine((row) => row.periodDays === null || row.periodSources.length > 0, {
+    path: ["periodSources"],
+    error: "expected a value when periodDays is set",
+  });
 
 export type ProfileRow = z.infer<typeof profileRowSchema>;
 export type SpeciesRow = z.infer<typeof speciesRowSchema>;

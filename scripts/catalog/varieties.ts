@@ -6,8 +6,14 @@ import type { BreedRow, SpeciesRow } from "./rowSchemas";
 import { getReferencedRow, type Located } from "./table";
 import { calculateTaxonId } from "./taxonId";
 
+const TAXONOMY_SOURCE_ID = "avilist";
+
 /** Joins `tables` into varieties in display order. Throws on an unknown reference or a duplicate id. */
 export function buildVarieties(tables: Tables): Variety[] {
+  for (const profile of tables.profiles.rows.values()) {
+    for (const speciesId of profile.publishedFor) getReferencedRow(tables.species, speciesId, profile);
+  }
+
   const groupNames = [...tables.groups.rows.keys()];
   return [
     ...[...tables.species.rows.values()].map((row) => buildSpecies(row, tables)),
@@ -34,8 +40,8 @@ function buildSpecies(row: Located<SpeciesRow>, tables: Tables): Variety {
     family: row.family,
     genus,
     species,
-    clutchSize: row.clutchSize && formatRange(row.clutchSize),
-    eggsPerYear: row.eggsPerYear,
+    clutchSize: formatRange(row.clutchSize),
+    eggsPerYear: null,
     eggWeightGrams: row.eggWeightGrams,
     shell: row.shell,
     incTempF: profile.incTempF,
@@ -52,12 +58,13 @@ function buildSpecies(row: Located<SpeciesRow>, tables: Tables): Variety {
     hatchRHMax: profile.hatchRHRange.max,
     ...deriveOffsets(row.periodDays, row.shortestPeriodDays),
     periodBasis: row.periodBasis,
-    settingsBasis: profile.basis,
+    settingsBasis: profile.publishedFor.includes(row.id) ? "species" : "group",
     weightLossTarget: profile.weightLossRange,
     sourceIds: {
       period: resolveSourceIds(row.periodSources, row, tables),
       settings: resolveSourceIds(profile.sources, profile, tables),
       eggs: resolveSourceIds(row.eggSources, row, tables),
+      names: resolveSourceIds([TAXONOMY_SOURCE_ID], row, tables),
     },
     externalTaxonId: calculateTaxonId(row.scientificName),
   };
@@ -67,12 +74,10 @@ function buildBreed(row: Located<BreedRow>, tables: Tables): Variety {
   if (tables.species.rows.has(row.id)) {
     throw new Error(`${row.location}: id "${row.id}" is also in ${tables.species.fileName}`);
   }
-  const parent = buildSpecies(getReferencedRow(tables.species, row.species, row), tables);
+  const parent = buildSpecies(applyBreedOverrides(getReferencedRow(tables.species, row.species, row), row), tables);
+  const breedSourceIds = resolveSourceIds(row.sources, row, tables);
+  const hasEggFigures = row.eggsPerYear !== null || row.eggWeightGrams !== null;
   const inheritsClutchSize = row.eggsPerYear === null;
-  const eggSourceIds = [
-    ...resolveSourceIds(row.eggSources, row, tables),
-    ...(inheritsClutchSize ? parent.sourceIds.eggs : []),
-  ];
   return {
     ...parent,
     id: row.id,
@@ -83,8 +88,22 @@ function buildBreed(row: Located<BreedRow>, tables: Tables): Variety {
     clutchSize: inheritsClutchSize ? parent.clutchSize : null,
     eggsPerYear: row.eggsPerYear,
     eggWeightGrams: row.eggWeightGrams,
-    shell: row.shell ?? parent.shell,
-    sourceIds: { ...parent.sourceIds, eggs: [...new Set(eggSourceIds)] },
+    sourceIds: {
+      ...parent.sourceIds,
+      eggs: [...(hasEggFigures ? breedSourceIds : []), ...(inheritsClutchSize ? parent.sourceIds.eggs : [])],
+      names: [...breedSourceIds, ...parent.sourceIds.names],
+    },
+  };
+}
+
+function applyBreedOverrides(speciesRow: SpeciesRow, breedRow: Located<BreedRow>): Located<SpeciesRow> {
+  const { location, shell, scientificName, periodDays, periodSources } = breedRow;
+  return {
+    ...speciesRow,
+    location,
+    shell: shell ?? speciesRow.shell,
+    scientificName: scientificName ?? speciesRow.scientificName,
+    ...(periodDays !== null && { periodDays, shortestPeriodDays: periodDays, periodSources }),
   };
 }
 
