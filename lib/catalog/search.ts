@@ -1,30 +1,100 @@
-import MiniSearch from "minisearch";
+import MiniSearch, { type Query, type SearchResult } from "minisearch";
 import { getSearchTerms } from "@/lib/text/searchTerms";
-import { findVariety, getVarieties } from "./catalog";
+import { getVarieties } from "./catalog";
 import type { Variety } from "./variety";
 
-let searchIndex: MiniSearch<Variety> | undefined;
+type SearchDocument = {
+  id: string;
+  name: string;
+  aliases: string;
+  group: string;
+  scientificName: string;
+  /** The name and each alias as one term, so that "bluefronted" matches "Blue-fronted". */
+  joinedNames: string[];
+  variety: Variety;
+};
+
+const FIELD_BOOSTS = { name: 3, group: 3, aliases: 1, scientificName: 1, joinedNames: 0.5 };
+const KIND_BOOSTS: Record<Variety["kind"], number> = { anyBreed: 4, breed: 1.5, species: 1 };
+/** MiniSearch rounds this to one edit for a term of 3 to 7 letters and two edits for 8 to 12. */
+const EDITS_PER_LETTER = 0.2;
+
+let searchIndex: MiniSearch<SearchDocument> | undefined;
 
 /** Builds the index ahead of the first search. Later calls do nothing. */
 export function prepareSearchIndex(): void {
   getSearchIndex();
 }
 
-/** Returns the varieties that match every term of `query`, best match first; all of them when it has no terms. */
+/**
+ * Returns the varieties that match every term of `query`, best match first; all of them when it has no terms.
+ * Typos are tolerated only when nothing matches as typed, so a correctly spelled query lists no near matches.
+ */
 export function searchVarieties(query: string): Variety[] {
-  if (getSearchTerms(query).length === 0) return getVarieties();
-  return getSearchIndex()
-    .search(query)
-    .flatMap((result) => findVariety(result.id) ?? []);
+  const terms = getSearchTerms(query);
+  if (terms.length === 0) return getVarieties();
+
+  const literalResults = getSearchIndex().search(createLiteralQuery(terms));
+  const results = literalResults.length > 0 ? literalResults : getSearchIndex().search(createTypoQuery(terms));
+
+  const joinedQuery = terms.join("");
+  const isWholeName = (result: SearchResult): boolean => result.joinedNames.includes(joinedQuery);
+  const rankedResults = [...results.filter(isWholeName), ...results.filter((result) => !isWholeName(result))];
+  return rankedResults.map((result) => result.variety);
 }
 
-function getSearchIndex(): MiniSearch<Variety> {
+/** Also matches `terms` as one word, so that "love bird" finds "Lovebird". */
+function createLiteralQuery(terms: string[]): Query {
+  if (terms.length === 1) return terms.join("");
+  return { combineWith: "OR", queries: [{ combineWith: "AND", queries: terms }, terms.join("")] };
+}
+
+/** Lists transpositions separately, because MiniSearch counts one as two edits. */
+function createTypoQuery(terms: string[]): Query {
+  return {
+    combineWith: "AND",
+    queries: terms.map((term) => ({
+      combineWith: "OR",
+      queries: [{ fuzzy: EDITS_PER_LETTER, queries: [term] }, ...listTranspositions(term)],
+    })),
+  };
+}
+
+/** Returns `term` with each pair of adjacent letters swapped in turn. */
+function listTranspositions(term: string): string[] {
+  return Array.from(
+    { length: term.length - 1 },
+    (_, index) => term.slice(0, index) + term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2),
+  );
+}
+
+function getSearchIndex(): MiniSearch<SearchDocument> {
   if (searchIndex) return searchIndex;
-  searchIndex = new MiniSearch<Variety>({
-    fields: ["commonName", "aliases", "group", "genus", "species"],
+  searchIndex = new MiniSearch<SearchDocument>({
+    fields: Object.keys(FIELD_BOOSTS),
+    storeFields: ["variety", "joinedNames"],
     tokenize: getSearchTerms,
-    searchOptions: { combineWith: "AND", prefix: true, fuzzy: 0.2, boost: { commonName: 3, aliases: 2 } },
+    // `getSearchTerms` cannot respell the incomplete "gra", so the index holds both spellings.
+    processTerm: (term) => (term === "grey" ? ["grey", "gray"] : term),
+    searchOptions: {
+      processTerm: (term) => term,
+      prefix: true,
+      boost: FIELD_BOOSTS,
+      boostDocument: (_id, _term, storedFields) => KIND_BOOSTS[(storedFields as SearchDocument).variety.kind],
+    },
   });
-  searchIndex.addAll(getVarieties());
+  searchIndex.addAll(getVarieties().map(createSearchDocument));
   return searchIndex;
+}
+
+function createSearchDocument(variety: Variety): SearchDocument {
+  return {
+    id: variety.id,
+    name: variety.commonName,
+    aliases: variety.aliases.join(" "),
+    group: variety.group,
+    scientificName: `${variety.genus} ${variety.species}`,
+    joinedNames: [variety.commonName, ...variety.aliases].map((name) => getSearchTerms(name).join("")),
+    variety,
+  };
 }
