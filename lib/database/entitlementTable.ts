@@ -22,3 +22,8 @@ export async function writeEntitlement(database: Database, entitlement: Entitlem
     [Number(entitlement.unlocked), entitlement.productId, entitlement.purchaseToken, entitlement.verifiedAt],
   );
 }
+
+/** Clears the unlock, unless a purchase has been stored since `verifiedAt` was read. */
+export async function revokeEntitlement(database: Database, verifiedAt: string): Promise<void> {
+  await database.runAsync("UPDATE entitlement SET unlocked = 0, purchaseToken = '' WHERE verifiedAt = ?", [verifiedAt]);
+}

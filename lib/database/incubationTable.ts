@@ -1,4 +1,4 @@
-import { INCUBATION_FIELDS, type Incubation } from "@/lib/incubation/schema";
+import { INCUBATION_FIELDS, type EggCounts, type Incubation } from "@/lib/incubation/schema";
 import type { Database } from "./database";
 
 type JsonColumn = "log" | "turningTimes" | "notificationIds";
@@ -44,6 +44,23 @@ export async function readIncubations(database: Database, status: Incubation["st
     [status],
   );
   return rows.map(parseRow);
+}
+
+/** Returns the counts of the archived runs of `varietyId`, except the run with `excludedId`. */
+export function readComparableCounts(database: Database, varietyId: string, excludedId: string): Promise<EggCounts[]> {
+  return database.getAllAsync(
+    "SELECT eggsSet, eggsFertile, eggsHatched FROM incubations WHERE status = 'archived' AND varietyId = ? AND id != ?",
+    [varietyId, excludedId],
+  );
+}
+
+/** Returns each run's `updatedAt`, by id. */
+export async function readUpdateTimes(database: Database): Promise<Map<string, string>> {
+  const rows = await database.getAllAsync<Pick<Incubation, "id" | "updatedAt">>(
+    "SELECT id, updatedAt FROM incubations",
+    [],
+  );
+  return new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
 }
 
 export async function countActiveIncubations(database: Database): Promise<number> {

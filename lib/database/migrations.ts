@@ -37,6 +37,7 @@ const MIGRATIONS = [
     updatedAt TEXT NOT NULL
   );
   CREATE INDEX incubationsByStatus ON incubations (status, setDate, createdAt);
+  CREATE INDEX incubationsWithReminders ON incubations (notificationIds) WHERE notificationIds != '[]';
 
   CREATE TABLE entitlement (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -35,3 +35,9 @@ export function getLocalTime(instant: Date): TimeOfDay {
 export function getLocalInstant(date: IsoDate, time: TimeOfDay): Date {
   return dayjs(`${date}T${time}`).toDate();
 }
+
+/** A comparator for ascending date order. */
+export function compareDates(firstDate: IsoDate, secondDate: IsoDate): number {
+  if (firstDate === secondDate) return 0;
+  return firstDate < secondDate ? -1 : 1;
+}

@@ -7,7 +7,7 @@ export type CountField = keyof EggCounts;
 export type CountDrafts = Partial<Record<CountField, string>>;
 export type CountErrors = Partial<Record<CountField, string>>;
 
-export const COUNT_FIELDS: CountField[] = ["eggsSet", "eggsFertile", "eggsHatched"];
+const COUNT_FIELDS: CountField[] = ["eggsSet", "eggsFertile", "eggsHatched"];
 
 /** Sets `eggsFertile` to set minus clear, or to null without a candling. A count that the keeper entered is kept. */
 export function deriveFertileCount(incubation: Incubation): Incubation {
@@ -34,7 +34,7 @@ export function resolveCountDrafts(
   incubation: Incubation,
   drafts: CountDrafts,
 ): { counts: Partial<EggCounts>; errors: CountErrors } {
-  const counts = parseChangedCounts(incubation, drafts);
+  const counts = parseDrafts(drafts);
   const errors: CountErrors = {};
 
   // Each count is limited by the ones before it, so a conflict between two drafts rejects the later field.
@@ -47,12 +47,13 @@ export function resolveCountDrafts(
   }
 }
 
-function parseChangedCounts(incubation: Incubation, drafts: CountDrafts): Partial<EggCounts> {
-  const entries = COUNT_FIELDS.flatMap((field) => {
-    const draft = drafts[field];
-    if (draft === undefined) return [];
-    const count = parseOptionalCount(draft);
-    return count === incubation[field] ? [] : [[field, count]];
-  });
-  return Object.fromEntries(entries);
+/** Returns `drafts` without those whose value is in `savedCounts`. A draft that changed since the save is kept. */
+export function removeSavedDrafts(drafts: CountDrafts, savedCounts: Partial<EggCounts>): CountDrafts {
+  return Object.fromEntries(
+    Object.entries(drafts).filter(([field, text]) => parseOptionalCount(text) !== savedCounts[field as CountField]),
+  );
+}
+
+function parseDrafts(drafts: CountDrafts): Partial<EggCounts> {
+  return Object.fromEntries(Object.entries(drafts).map(([field, text]) => [field, parseOptionalCount(text)]));
 }

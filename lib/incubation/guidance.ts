@@ -1,9 +1,11 @@
+import { isTooDarkToCandle } from "@/lib/catalog/catalog";
 import { addDays, type IsoDate } from "@/lib/dates/calendarDate";
 import { formatDate } from "@/lib/dates/formatDate";
 import { formatCount } from "@/lib/text/formatCount";
 import { getDayNumber, type StepKind } from "./milestones";
 import { getPhase, type Phase } from "./phase";
 import type { Incubation, IncubationMethod } from "./schema";
+import { describeHatchHumidity } from "./stepInstructions";
 import { formatTemperature, type TemperatureUnit } from "./temperature";
 
 type Guidance = { kind: StepKind | "turning" | "late" | "archive"; title: string; message: string };
@@ -24,6 +26,10 @@ function getGuidanceByPhase(
   const lockdownDate = formatDate(addDays(incubation.setDate, incubation.stopRotationDay), today);
   const daysLate = formatCount(getDayNumber(incubation, today) - incubation.periodDays, "day");
 
+  const candlingAdvice = isTooDarkToCandle(incubation.varietyId)
+    ? "These shells may be too dark to see through. If so, weigh the eggs instead."
+    : "Look for veins with a bright light in the dark.";
+
   return {
     notStarted: {
       kind: "set",
@@ -40,14 +46,14 @@ function getGuidanceByPhase(
     turning: {
       kind: "turning",
       title: incubation.method === "broody" ? "Let her sit" : "Keep turning",
-      incubator: `Hold ${targets}. Turn the eggs 3 to 5 times a day until lockdown on ${lockdownDate}.`,
+      incubator: `Hold ${targets}. Turn the eggs at least 3 times a day until lockdown on ${lockdownDate}.`,
       broody: "She turns the eggs herself. Check that she gets up once a day to eat and drink.",
     },
     candleDay: {
       kind: "candle",
       title: "Candle the eggs today",
-      incubator: "Look for veins in a dark room and keep turning. Leave in any egg you aren't sure about.",
-      broody: "Look for veins after dark, one egg at a time. Put back any egg you aren't sure about.",
+      incubator: `${candlingAdvice} Leave in any egg you aren't sure about, and keep turning.`,
+      broody: `${candlingAdvice} Take one egg at a time, and put back any you aren't sure about.`,
     },
     lockdownDay: {
       kind: "stopRotation",
@@ -87,10 +93,4 @@ function getGuidanceByPhase(
       broody: "Candle any eggs that are left before you clear the nest, then archive the run to keep its result.",
     },
   };
-}
-
-/** Returns "raise humidity to 70 %", with the verb that matches the run's two humidity targets. */
-export function describeHatchHumidity({ incRH, hatchRH }: Pick<Incubation, "incRH" | "hatchRH">): string {
-  if (hatchRH === incRH) return `keep humidity at ${hatchRH} %`;
-  return `${hatchRH > incRH ? "raise" : "lower"} humidity to ${hatchRH} %`;
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { parseWholeNumber } from "@/lib/text/parseNumber";
 
 /** An inclusive range. */
 export type Range = { min: number; max: number };
@@ -17,6 +18,12 @@ export function isInRange(value: number, { min, max }: Range): boolean {
 
 export function clampToRange(value: number, { min, max }: Range): number {
   return Math.min(Math.max(value, min), max);
+}
+
+/** Parses typed digits, or returns null when they are not a whole number within `range`. */
+export function parseIntegerInRange(text: string, range: Range): number | null {
+  const value = parseWholeNumber(text);
+  return value !== null && isInRange(value, range) ? value : null;
 }
 
 /** Returns a schema that gives one message, naming the limits, for every invalid value. */

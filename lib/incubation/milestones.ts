@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, type IsoDate } from "@/lib/dates/calendarDate";
+import { addDays, compareDates, countDaysBetween, type IsoDate } from "@/lib/dates/calendarDate";
 import type { IncubationMethod, Offsets } from "./schema";
 
 export const MILESTONE_KINDS = ["candle", "stopRotation", "pip", "hatch"] as const;
@@ -39,6 +39,12 @@ export function getMilestones(schedule: Schedule, today: IsoDate): Milestone[] {
   });
 }
 
+/** Returns the set date and the four milestones, in order. */
+export function getSteps(schedule: Schedule): Step[] {
+  const milestones = getMilestones(schedule, schedule.setDate).map(({ kind, date }) => ({ kind, date }));
+  return [{ kind: "set", date: schedule.setDate }, ...milestones];
+}
+
 export function getHatchDate({ setDate, periodDays }: Pick<Schedule, "setDate" | "periodDays">): IsoDate {
   return addDays(setDate, periodDays);
 }
@@ -64,7 +70,7 @@ export function getNextStep(schedule: Schedule, today: IsoDate): Step | null {
 /** Sorts by the date of the next step. A run past its hatch date sorts by that date, and so comes first. */
 export function sortByNextStep<Run extends Schedule>(runs: Run[], today: IsoDate): Run[] {
   return runs
-    .map((run) => ({ run, timestamp: Date.parse(getNextStep(run, today)?.date ?? getHatchDate(run)) }))
-    .sort((first, second) => first.timestamp - second.timestamp)
+    .map((run) => ({ run, date: getNextStep(run, today)?.date ?? getHatchDate(run) }))
+    .sort((first, second) => compareDates(first.date, second.date))
     .map(({ run }) => run);
 }

@@ -5,6 +5,9 @@ import type { Incubation, Offsets, Targets } from "./schema";
 /** The fields that a run copies from its variety, so that a catalog change never alters the run. */
 export type VarietySettings = Targets & Offsets & Pick<Incubation, "varietyId" | "varietyName">;
 
+/** The remaining fields of a run. */
+export type RunFields = Omit<Incubation, keyof VarietySettings>;
+
 export function getVarietySettings(variety: Variety): VarietySettings {
   return {
     varietyId: variety.id,
@@ -21,7 +24,7 @@ export function getVarietySettings(variety: Variety): VarietySettings {
 }
 
 /** Returns the fields of a run created at `now` that do not depend on its variety. */
-export function getInitialFields(id: string, now: Date): Omit<Incubation, keyof VarietySettings> {
+export function getInitialFields(id: string, now: Date): RunFields {
   return {
     id,
     method: "incubator",

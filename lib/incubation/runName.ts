@@ -9,3 +9,8 @@ export function getIncubatorLabel({ incubatorName }: Pick<Incubation, "incubator
 export function formatRunName(incubation: Pick<Incubation, "incubatorName" | "runNumber">): string {
   return `${getIncubatorLabel(incubation)} · Run ${incubation.runNumber}`;
 }
+
+/** Returns "Run 12 – Incubator A", the form used in reminders and calendar events. */
+export function formatRunReference(incubation: Pick<Incubation, "incubatorName" | "runNumber">): string {
+  return `Run ${incubation.runNumber} – ${getIncubatorLabel(incubation)}`;
+}

@@ -1,4 +1,4 @@
-import { deduplicateByName, getNameKey } from "@/lib/text/names";
+import { deduplicateNames, getNameKey } from "@/lib/text/names";
 import { RUN_NUMBER_LIMITS } from "./limits";
 import type { Incubation, IncubationMethod } from "./schema";
 
@@ -8,13 +8,19 @@ export type IncubatorUsage = Pick<Incubation, "method" | "incubatorName" | "runN
 /** Values from the keeper's runs, most recently used first. */
 export type UsageHistory = { incubators: IncubatorUsage[]; eggSources: string[]; varietyIds: string[] };
 
+const COMMON_EGG_SOURCES = ["Own flock", "Local seller", "Shipped"];
+
+export function suggestEggSources(history: UsageHistory): string[] {
+  return deduplicateNames([...history.eggSources, ...COMMON_EGG_SOURCES]);
+}
+
 export function getNextRunNumber(runNumber: number): number {
   return runNumber >= RUN_NUMBER_LIMITS.max ? RUN_NUMBER_LIMITS.min : runNumber + 1;
 }
 
 export function suggestIncubatorNames(history: UsageHistory, method: IncubationMethod): string[] {
   const names = history.incubators.filter((usage) => usage.method === method).map((usage) => usage.incubatorName);
-  return deduplicateByName(names, (name) => name).filter((name) => name !== "");
+  return deduplicateNames(names).filter((name) => name !== "");
 }
 
 /** Returns the number after the latest run of `incubatorName`: each incubator has its own sequence. */

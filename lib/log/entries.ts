@@ -38,6 +38,7 @@ export const logEntrySchema = z.discriminatedUnion("kind", [candlingSchema, weig
 export type LogEntry = z.infer<typeof logEntrySchema>;
 export type Candling = z.infer<typeof candlingSchema>;
 export type Weighing = z.infer<typeof weighingSchema>;
+export type NoteEntry = z.infer<typeof noteEntrySchema>;
 
 export function getCandlings(log: LogEntry[]): Candling[] {
   return log.filter((entry) => entry.kind === "candling");

@@ -2,3 +2,8 @@
 export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : pluralNoun}`;
 }
+
+/** Returns a dash for a count that was not recorded. */
+export function formatOptionalCount(count: number | null): string {
+  return count === null ? "—" : String(count);
+}
