@@ -1,0 +1,20 @@
+import { createContext, use } from "react";
+import type { ReminderStatus } from "@/lib/reminders/sync";
+
+export type ReminderState = {
+  /** The result of the latest sync; null until the first one finishes. */
+  status: ReminderStatus | null;
+  areRemindersOff: boolean;
+  /** Asks for notification permission if the system still allows it, then syncs. */
+  requestPermission: () => Promise<ReminderStatus>;
+  /** Like `requestPermission`, and opens the system settings when no prompt could be shown. */
+  enableReminders: () => Promise<void>;
+};
+
+export const ReminderContext = createContext<ReminderState | null>(null);
+
+export function useReminderState(): ReminderState {
+  const state = use(ReminderContext);
+  if (!state) throw new Error("useReminderState requires a ReminderContext provider");
+  return state;
+}
