@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import type { MenuAction } from "@/hooks/useActionMenu";
+import { useTheme } from "@/theme/ThemeProvider";
+import { COMPACT_MAX_FONT_SCALE } from "@/theme/typography";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type SwipeActionsProps = { actions: MenuAction[]; children: ReactNode };
+
+/** Reveals `actions` when a row of a GroupedList is swiped to the left. */
+export function SwipeActions({ actions, children }: SwipeActionsProps): ReactNode {
+  const { tw } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function renderActions(_progress: unknown, _translation: unknown, swipeable: SwipeableMethods): ReactNode {
+    return (
+      <View aria-hidden={!isOpen} style={tw`flex-row gap-px`}>
+        {actions.map(({ label, isDestructive, onSelect }) => (
+          <Touchable
+            key={label}
+            onPress={() => {
+              swipeable.close();
+              onSelect();
+            }}
+            style={tw.style("justify-center px-3.5", isDestructive ? "bg-errorSubtle" : "bg-primarySubtle")}
+          >
+            <Text
+              variant="secondary"
+              font="semibold"
+              color={isDestructive ? "error" : "primary"}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      renderRightActions={renderActions}
+      overshootRight={false}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      containerStyle={tw`-mx-4`}
+      childrenContainerStyle={tw`bg-surface px-4`}
+    >
+      {children}
+    </Swipeable>
+  );
+}
