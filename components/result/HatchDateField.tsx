@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { DateTimeField } from "@/components/form/DateTimeField";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { RoundButton } from "@/components/ui/RoundButton";
+import type { IsoDate } from "@/lib/dates/calendarDate";
+import { getHatchDate, type Schedule } from "@/lib/incubation/milestones";
+
+type HatchDateFieldProps = {
+  schedule: Schedule;
+  today: IsoDate;
+  value: IsoDate | null;
+  error?: string;
+  onChange: (date: IsoDate | null) => void;
+};
+
+/** The optional date on which the eggs really hatched. */
+export function HatchDateField({ schedule, today, value, error, onChange }: HatchDateFieldProps): ReactNode {
+  const expectedDate = getHatchDate(schedule);
+  if (value === null) {
+    return (
+      <ActionRow
+        icon="add-circle-outline"
+        title="Add the day they hatched"
+        onPress={() => onChange(expectedDate < today ? expectedDate : today)}
+      />
+    );
+  }
+
+  return (
+    <DateTimeField
+      mode="date"
+      label="Hatched on"
+      leading={
+        <RoundButton
+          icon="remove-circle-outline"
+          color="textSecondary"
+          label="Remove the hatch date"
+          onPress={() => onChange(null)}
+        />
+      }
+      value={value}
+      error={error}
+      onChange={onChange}
+    />
+  );
+}
