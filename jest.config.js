@@ -6,10 +6,10 @@ const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 };
 
-/** Returns a transform that compiles like Metro does for `platform`, with the React Compiler on. */
+/** Returns a transform that compiles the app's own source as Metro does for `platform`, with the React Compiler on. */
 function createTransform(platform) {
   const caller = { name: "metro", bundler: "metro", platform, supportsReactCompiler: true };
-  return { "\\.[jt]sx?$": ["babel-jest", { caller }] };
+  return { "^(?!.*node_modules).*\\.tsx?$": ["babel-jest", { caller }] };
 }
 
 function createPhoneProject(platform) {
