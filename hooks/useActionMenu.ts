@@ -1,4 +1,5 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
+import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -12,6 +13,12 @@ export function useActionMenu(): (menu: ActionMenu) => void {
   const { showActionSheetWithOptions } = useActionSheet();
   const { tw, colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const [selectedAction, setSelectedAction] = useState<MenuAction>();
+
+  // On Android the library calls back before its sheet has unmounted, and drops a second sheet opened at that point.
+  useEffect(() => {
+    selectedAction?.onSelect();
+  }, [selectedAction]);
 
   return ({ title, message, actions, cancelLabel = "Cancel" }) => {
     // Android draws the sheet in the app's window, where the keyboard would cover it.
@@ -31,7 +38,9 @@ export function useActionMenu(): (menu: ActionMenu) => void {
         messageTextStyle: { color: colors.textSecondary, fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
       },
       (index) => {
-        if (index !== undefined) actions[index]?.onSelect();
+        const action = index === undefined ? undefined : actions[index];
+        // A copy, so that selecting the same action again runs the effect again.
+        if (action) setSelectedAction({ ...action });
       },
     );
   };
