@@ -34,7 +34,7 @@ export function ClonePickerScreen({ navigation }: ScreenProps<"ClonePicker">): R
             renderRow={(cloneSource) => (
               <IncubationRow
                 incubation={cloneSource}
-                today={today}
+                referenceDate={today}
                 indicator={null}
                 onPress={() => navigation.popTo("IncubationForm", { template: { cloneSource } })}
               />

@@ -4,8 +4,8 @@ import { GroupedList } from "@/components/ui/GroupedList";
 import { NoResults } from "@/components/ui/NoResults";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { useIncubationActions } from "@/hooks/useIncubationActions";
-import { useToday } from "@/hooks/useToday";
 import { summarizeGroups, type Grouping, type GroupSummary } from "@/lib/archive/summary";
+import { groupBy } from "@/lib/collections/groupBy";
 import type { Incubation } from "@/lib/incubation/schema";
 import { searchIncubations } from "@/lib/incubation/search";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -31,7 +31,6 @@ type ArchiveListProps = {
 
 export function ArchiveList({ archivedRuns, query, showsSummary }: ArchiveListProps): ReactNode {
   const { tw } = useTheme();
-  const today = useToday();
   const { getMenuActions } = useIncubationActions();
   const [view, setView] = useState<ArchiveView>("runs");
   const runs = searchIncubations(archivedRuns, query);
@@ -41,16 +40,20 @@ export function ArchiveList({ archivedRuns, query, showsSummary }: ArchiveListPr
   return (
     <GroupedList<Incubation | GroupSummary>
       header={
-        <View style={tw`gap-3 pt-1 pb-3`}>
+        <View style={tw`gap-3 pt-1`}>
           {showsSummary && <ArchiveSummaryCard runs={runs} />}
           <SegmentedControl label="Show hatch rates by" segments={VIEW_SEGMENTS} value={view} onChange={setView} />
         </View>
       }
-      groups={[{ items: view === "runs" ? runs : summarizeGroups(runs, view) }]}
+      groups={
+        view === "runs"
+          ? groupByYear(runs)
+          : [{ title: `Hatch of set, by ${view}`, items: summarizeGroups(runs, view) }]
+      }
       getKey={(item) => ("id" in item ? item.id : item.name)}
       renderRow={(item) =>
         "id" in item ? (
-          <ArchivedRunRow incubation={item} today={today} actions={getMenuActions(item)} />
+          <ArchivedRunRow incubation={item} actions={getMenuActions(item)} />
         ) : (
           <GroupSummaryRow summary={item} showsEgg={view === "bird"} />
         )
@@ -58,4 +61,8 @@ export function ArchiveList({ archivedRuns, query, showsSummary }: ArchiveListPr
       scrollResetKey={query}
     />
   );
+}
+
+function groupByYear(runs: Incubation[]): { title: string; items: Incubation[] }[] {
+  return [...groupBy(runs, (run) => run.setDate.slice(0, 4))].map(([title, items]) => ({ title, items }));
 }

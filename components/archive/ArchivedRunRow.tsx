@@ -3,16 +3,15 @@ import { IncubationRow } from "@/components/incubation/IncubationRow";
 import { RowValue } from "@/components/ui/RowValue";
 import { SwipeActions } from "@/components/ui/SwipeActions";
 import { useActionMenu, type MenuAction } from "@/hooks/useActionMenu";
-import type { IsoDate } from "@/lib/dates/calendarDate";
 import { calculateRates, formatPercentage } from "@/lib/incubation/rates";
 import { formatRunName } from "@/lib/incubation/runName";
 import type { Incubation } from "@/lib/incubation/schema";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
 
-type ArchivedRunRowProps = { incubation: Incubation; today: IsoDate; actions: MenuAction[] };
+type ArchivedRunRowProps = { incubation: Incubation; actions: MenuAction[] };
 
 /** A press opens the run. `actions` are offered by a swipe, a long press and the screen reader's action menu. */
-export function ArchivedRunRow({ incubation, today, actions }: ArchivedRunRowProps): ReactNode {
+export function ArchivedRunRow({ incubation, actions }: ArchivedRunRowProps): ReactNode {
   const navigation = useRootNavigation();
   const showActionMenu = useActionMenu();
   const { id, eggsSet, eggsHatched } = incubation;
@@ -22,7 +21,7 @@ export function ArchivedRunRow({ incubation, today, actions }: ArchivedRunRowPro
     <SwipeActions key={id} actions={actions}>
       <IncubationRow
         incubation={incubation}
-        today={today}
+        referenceDate={incubation.setDate}
         trailing={
           <RowValue
             value={formatPercentage(calculateRates(incubation).hatchOfSet)}

@@ -28,7 +28,7 @@ export function HatchRateChart({ runs, averageRate }: HatchRateChartProps): Reac
   const earlierPageBar = bars[startIndex + BARS_PER_PAGE];
   const laterPageBar = bars[startIndex - 1];
   const hasPages = bars.length > BARS_PER_PAGE;
-  const selectionText = `${selectedBar.run.varietyName} · ${formatRunName(selectedBar.run)}: ${formatPercentage(selectedBar.hatchRate)}`;
+  const selectionTitle = `${formatPercentage(selectedBar.hatchRate)} · ${selectedBar.run.varietyName}`;
 
   function selectBar(bar: ChartBar | undefined): void {
     if (bar) setSelectedRunId(bar.run.id);
@@ -40,7 +40,7 @@ export function HatchRateChart({ runs, averageRate }: HatchRateChartProps): Reac
         accessible
         accessibilityRole="adjustable"
         aria-label={`Hatch rate chart of ${formatCount(bars.length, "run")}, averaging ${formatPercentage(averageRate)}`}
-        aria-valuetext={selectionText}
+        aria-valuetext={`${selectionTitle}, ${formatRunName(selectedBar.run)}`}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) =>
           selectBar(bars[selectedIndex + (nativeEvent.actionName === "increment" ? -1 : 1)])
@@ -48,7 +48,7 @@ export function HatchRateChart({ runs, averageRate }: HatchRateChartProps): Reac
       >
         <BarPlot bars={pageBars} selectedBar={selectedBar} averageRate={averageRate} onSelect={selectBar} />
       </View>
-      <View style={tw`min-h-9 flex-row items-center`}>
+      <View style={tw`flex-row items-center`}>
         {hasPages && (
           <RoundButton
             icon="chevron-back"
@@ -58,9 +58,14 @@ export function HatchRateChart({ runs, averageRate }: HatchRateChartProps): Reac
             onPress={() => selectBar(earlierPageBar)}
           />
         )}
-        <Text variant="secondary" font="semibold" color="primary" style={tw`flex-1 text-center`}>
-          {selectionText}
-        </Text>
+        <View accessible style={tw`flex-1 pb-1.5`}>
+          <Text variant="secondary" font="semibold" color="primary" style={tw`text-center`}>
+            {selectionTitle}
+          </Text>
+          <Text variant="caption" color="textSecondary" style={tw`text-center`}>
+            {formatRunName(selectedBar.run)}
+          </Text>
+        </View>
         {hasPages && (
           <RoundButton
             icon="chevron-forward"

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
+import { RoundButton } from "@/components/ui/RoundButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -11,10 +12,15 @@ import { FieldMessage, type FieldMessageProps } from "./FieldMessage";
 import { getFieldBoxClasses } from "./fieldStyle";
 
 type DateTimeFieldProps = FieldMessageProps &
-  Pick<DateTimePickerProps, "mode" | "label" | "value" | "onChange"> & { description?: string; leading?: ReactNode };
+  Pick<DateTimePickerProps, "mode" | "label" | "value" | "onChange"> & {
+    description?: string;
+    leading?: ReactNode;
+    /** Adds a button that removes the value, in place of `leading`. */
+    onRemove?: () => void;
+  };
 
 export function DateTimeField(props: DateTimeFieldProps): ReactNode {
-  const { mode, label, description, leading, value, error, warning, onChange } = props;
+  const { mode, label, description, leading, value, error, warning, onChange, onRemove } = props;
   const { tw, colors, scheme } = useTheme();
   const { DateTimePicker } = useServices();
   const today = useToday();
@@ -39,9 +45,15 @@ export function DateTimeField(props: DateTimeFieldProps): ReactNode {
     </Touchable>
   );
 
+  const removeButton = onRemove && (
+    <View style={tw`-mx-3`}>
+      <RoundButton icon="remove-circle-outline" color="textSecondary" label={`Remove ${label}`} onPress={onRemove} />
+    </View>
+  );
+
   return (
     <View>
-      <Row title={label} subtitle={description} leading={leading} trailing={button} hasControl />
+      <Row title={label} subtitle={description} leading={removeButton ?? leading} trailing={button} hasControl />
       <FieldMessage error={error} warning={warning} />
       {isOpen && (
         <View style={tw`-mx-4 items-center`}>

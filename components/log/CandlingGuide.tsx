@@ -18,7 +18,7 @@ export function CandlingGuide({ stage }: CandlingGuideProps): ReactNode {
   const { tw } = useTheme();
 
   return (
-    <View accessible style={tw`-mt-2 items-center px-3 pb-2`}>
+    <View accessible style={tw`items-center px-3 pb-2`}>
       <CandledEgg stage={stage} />
       <Text variant="section">What to look for</Text>
       <Text variant="secondary" color="textSecondary" style={tw`mt-1 text-center`}>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { RoundButton } from "@/components/ui/RoundButton";
 import type { IsoDate } from "@/lib/dates/calendarDate";
 import { getHatchDate, type Schedule } from "@/lib/incubation/milestones";
 
@@ -30,14 +29,7 @@ export function HatchDateField({ schedule, today, value, error, onChange }: Hatc
     <DateTimeField
       mode="date"
       label="Hatched on"
-      leading={
-        <RoundButton
-          icon="remove-circle-outline"
-          color="textSecondary"
-          label="Remove the hatch date"
-          onPress={() => onChange(null)}
-        />
-      }
+      onRemove={() => onChange(null)}
       value={value}
       error={error}
       onChange={onChange}

@@ -48,7 +48,7 @@ export function ResultSection({ incubation, today }: ResultSectionProps): ReactN
       </RowGroup>
       <Footnote>
         {comparableRuns.length > 0 &&
-          `Averages are from your ${formatCount(comparableRuns.length, `other ${incubation.varietyName} run`)}. `}
+          `Your averages cover ${formatCount(comparableRuns.length, `other ${incubation.varietyName} run`)}. `}
         This run is archived. Unarchive it to make changes.
       </Footnote>
     </Section>

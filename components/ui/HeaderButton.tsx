@@ -6,9 +6,9 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const VARIANTS = {
-  cancel: { classes: "", color: "textSecondary", font: "regular" },
+  cancel: { classes: "px-2", color: "textSecondary", font: "regular" },
   action: { classes: "", color: "primary", font: "semibold" },
-  confirm: { classes: "rounded-full bg-primary px-4 py-[7px]", color: "onPrimary", font: "semibold" },
+  confirm: { classes: "mx-1 rounded-full bg-primary px-4 py-[7px]", color: "onPrimary", font: "semibold" },
 } as const;
 
 type HeaderButtonProps = { label: string; variant: keyof typeof VARIANTS; onPress: () => void };

@@ -44,12 +44,12 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactNod
     <Swipeable
       renderRightActions={renderActions}
       overshootRight={false}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={tw`-mx-4`}
       childrenContainerStyle={tw`bg-surface px-4`}
     >
-      {children}
+      <View style={{ pointerEvents: isOpen ? "none" : "auto" }}>{children}</View>
     </Swipeable>
   );
 }

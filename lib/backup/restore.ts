@@ -26,8 +26,10 @@ export async function restoreRuns(database: Database, backupRuns: Incubation[]):
 }
 
 export function describeRestorePlan({ addedRuns, updatedRuns, unchangedCount }: RestorePlan): string {
-  const sentences = [`This adds ${formatCount(addedRuns.length, "run")} and updates ${updatedRuns.length}.`];
+  const sentences: string[] = [];
+  if (addedRuns.length > 0) sentences.push(`${formatCount(addedRuns.length, "run")} will be added.`);
+  if (updatedRuns.length > 0) sentences.push(`${formatCount(updatedRuns.length, "run")} will be updated.`);
   if (unchangedCount > 0) sentences.push(`${formatCount(unchangedCount, "run is", "runs are")} already up to date.`);
-  sentences.push("Your units and reminder time are restored too. No run is deleted.");
+  sentences.push("Your units and reminder time will be restored. No run will be deleted.");
   return sentences.join(" ");
 }

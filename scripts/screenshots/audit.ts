@@ -13,6 +13,8 @@ export function findLayoutProblems(): string[] {
   const problems: string[] = [];
   for (const control of findVisibleElements(CONTROL_SELECTOR)) {
     const name = control.ariaLabel ?? control.innerText;
+    // A phone draws its own back button.
+    if (/(Go|,) back$/.test(name)) continue;
     // The box around a number input forwards presses to it.
     const target = control.matches("[tabindex] > input") ? (control.parentElement ?? control) : control;
     if (!/\w/.test(name)) problems.push(`Control has no accessible name: ${control.outerHTML.slice(0, 80)}`);

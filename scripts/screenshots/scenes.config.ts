@@ -133,7 +133,7 @@ export const SCENES: Record<string, Scene> = {
   "variety-long-name": {
     scenario: "long-names",
     outcomes: { speciesExtra: "timeout" },
-    steps: [openCatalog, pressControl(/ days$/), openExtras],
+    steps: [openCatalog, pressControl("Cockatoo"), openExtras],
   },
   "variety-sources": { scenario: "empty", steps: [openCatalog, openChicken, pressControl("Sources")] },
 

@@ -3,7 +3,6 @@ import { useController, useFormContext } from "react-hook-form";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { isWaterfowl } from "@/lib/catalog/catalog";
@@ -40,14 +39,7 @@ export function DailyCareSection({ varietyId }: DailyCareSectionProps): ReactNod
             key={index}
             mode="time"
             label={`Turn ${index + 1}`}
-            leading={
-              <RoundButton
-                icon="remove-circle-outline"
-                color="textSecondary"
-                label={`Remove turn ${index + 1}`}
-                onPress={() => setTurningTimes(turningTimes.filter((_, otherIndex) => otherIndex !== index))}
-              />
-            }
+            onRemove={() => setTurningTimes(turningTimes.filter((_, otherIndex) => otherIndex !== index))}
             value={time}
             onChange={(pickedTime) => setTurningTimes(turningTimes.with(index, pickedTime))}
           />

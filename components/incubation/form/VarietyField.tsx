@@ -29,7 +29,7 @@ export function VarietyField(): ReactNode {
       {prefill ? (
         <Row
           title={prefill.varietyName}
-          subtitle={variety && `${variety.description ?? variety.group} · ${variety.periodDays} days`}
+          subtitle={variety && `${variety.group} · ${variety.periodDays} days`}
           emphasis="strong"
           leading={<EggTile varietyId={prefill.varietyId} size={56} />}
           trailing={
