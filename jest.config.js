@@ -18,6 +18,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      // Metro follows this entry's "react-native" field. Jest would load a build whose worklets were not compiled.
+      "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
+    },
     transform: createTransform(platform),
     transformIgnorePatterns: [
       "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))",
@@ -25,7 +30,7 @@ function createPhoneProject(platform) {
     ],
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeModules.ts"],
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-    testPathIgnorePatterns: ["<rootDir>/test/(lib|scripts)/"],
+    testPathIgnorePatterns: ["<rootDir>/test/(lib|scripts|theme)/"],
   };
 }
 
@@ -34,7 +39,7 @@ module.exports = {
   workerIdleMemoryLimit: "1500MB",
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, displayName: "lib", testMatch: ["<rootDir>/test/{lib,scripts}/**/*.test.ts"] },
+    { ...sharedConfig, displayName: "lib", testMatch: ["<rootDir>/test/{lib,scripts,theme}/**/*.test.ts"] },
     createPhoneProject("ios"),
     createPhoneProject("android"),
   ],

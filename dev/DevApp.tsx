@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { Linking } from "react-native";
 import { App } from "@/app/App";
 import { ThemeProvider } from "@/theme/ThemeProvider";
+import { useEffect, useState, type ReactNode } from "react";
+import { Linking } from "react-native";
 import { DevPanel } from "./DevPanel";
 import { loadScenario } from "./scenarios/loadScenario";
 import { devServices, outcomeStore } from "./services";

@@ -1,6 +1,3 @@
-import { useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
-import { useStore } from "zustand";
 import { Button } from "@/components/ui/Button";
 import { ChipList } from "@/components/ui/ChipList";
 import { Icon } from "@/components/ui/Icon";
@@ -10,6 +7,9 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Reminder } from "@/lib/reminders/reminders";
 import { useTheme } from "@/theme/ThemeProvider";
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
 import { OUTCOME_NAMES, OUTCOME_OPTIONS } from "./fakes/outcomes";
 import { SCENARIOS } from "./scenarios/scenarios";
 import { fakeReminders, outcomeStore } from "./services";

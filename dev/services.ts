@@ -1,12 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Platform } from "react-native";
-import { createStore } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 import type { Services } from "@/contexts/ServicesContext";
 import { openDatabase } from "@/services/database";
 import { deviceFiles } from "@/services/files";
 import { createId } from "@/services/ids";
 import { NativeDateTimePicker } from "@/services/NativeDateTimePicker";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
+import { createStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 import { BrowserDateTimePicker } from "./browser/BrowserDateTimePicker";
 import { browserFiles } from "./browser/browserFiles";
 import { createFakeBilling } from "./fakes/billing";

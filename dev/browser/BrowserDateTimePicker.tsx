@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
 import type { DateTimePickerProps } from "@/contexts/ServicesContext";
+import type { ReactNode } from "react";
 
 export function BrowserDateTimePicker({ mode, label, value, colorScheme, onChange }: DateTimePickerProps): ReactNode {
   return (

@@ -1,6 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { buildIncubation } from "@/dev/scenarios/factories";
-import { chooseRunAction, fillField, getListItem, openFormWithBird, openRun, openTab, pickValue, pressButton, pressControl } from "../support/actions";
+import {
+  chooseRunAction,
+  fillField,
+  getListItem,
+  openFormWithBird,
+  openRun,
+  openTab,
+  pickValue,
+  pressButton,
+  pressControl,
+} from "../support/actions";
 import { renderApp } from "../support/renderApp";
 
 test("check 1: a fresh install shows the empty states of home and Archive", async () => {
@@ -71,9 +81,23 @@ test("check 6: 11 fertile of 10 set is an error on the field and is not saved", 
 });
 
 test("check 8: a clone has the same settings, the next run number, today's date and no counts", async () => {
-  const settings = { varietyId: "duck", incTempF: 99.6, hatchTempF: 98.7, incRH: 52, hatchRH: 72, candleDay: 8, stopRotationDay: 24, pipDay: 27, periodDays: 29 };
+  const settings = {
+    varietyId: "duck",
+    incTempF: 99.6,
+    hatchTempF: 98.7,
+    incRH: 52,
+    hatchRH: 72,
+    candleDay: 8,
+    stopRotationDay: 24,
+    pipDay: 27,
+    periodDays: 29,
+  };
   const source = buildIncubation({ ...settings, runNumber: 4, eggsFertile: 10, eggsHatched: 8 });
-  const { readRuns } = await renderApp({ incubations: [source], now: "2025-04-02T10:00", outcomes: { ownership: "owned" } });
+  const { readRuns } = await renderApp({
+    incubations: [source],
+    now: "2025-04-02T10:00",
+    outcomes: { ownership: "owned" },
+  });
 
   await openRun(4);
   await chooseRunAction("Clone");
@@ -83,5 +107,10 @@ test("check 8: a clone has the same settings, the next run number, today's date 
   expect(screen.getByLabelText("Incubating temperature")).toHaveDisplayValue("99.6");
   expect(screen.getByRole("button", { name: "Set date: Wed, Apr 2" })).toBeOnTheScreen();
   await pressButton("Save");
-  expect((await readRuns())[0]).toMatchObject({ ...settings, eggsFertile: null, eggsHatched: null, clonedFromId: source.id });
+  expect((await readRuns())[0]).toMatchObject({
+    ...settings,
+    eggsFertile: null,
+    eggsHatched: null,
+    clonedFromId: source.id,
+  });
 });

@@ -1,7 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { buildIncubation } from "@/dev/scenarios/factories";
 import { createCachedSpeciesExtras } from "@/lib/catalog/speciesExtras";
-import { chooseRunAction, fillField, goBack, openFormWithBird, openRun, openTab, pressButton, selectVariety } from "../support/actions";
+import {
+  chooseRunAction,
+  fillField,
+  goBack,
+  openFormWithBird,
+  openRun,
+  openTab,
+  pressButton,
+  selectVariety,
+} from "../support/actions";
 import { renderApp } from "../support/renderApp";
 
 test("check 7: the free limit opens Upgrade until the active run is archived", async () => {
@@ -44,7 +53,10 @@ test("check 10: with permission denied, the run saves and the banner appears", a
 });
 
 test("check 11: two archived runs at 50 % and 100 % total 20 set, 15 hatched and 75.0 %", async () => {
-  const incubations = [buildIncubation({ runNumber: 1, eggsSet: 10, eggsHatched: 5 }), buildIncubation({ runNumber: 2, eggsSet: 10, eggsHatched: 10 })];
+  const incubations = [
+    buildIncubation({ runNumber: 1, eggsSet: 10, eggsHatched: 5 }),
+    buildIncubation({ runNumber: 2, eggsSet: 10, eggsHatched: 10 }),
+  ];
   await renderApp({ incubations, now: "2025-03-23T10:00" });
 
   for (const { runNumber } of incubations) {

@@ -44,12 +44,16 @@ export async function chooseMenuOption(label) {
 
 /** Returns the open action sheet's message, which on Android is found by `pattern`. */
 export function getMenuMessage(pattern) {
-  return Platform.OS === "ios" ? ActionSheetIOS.showActionSheetWithOptions.mock.lastCall[0].message : screen.getByText(pattern).props.children;
+  return Platform.OS === "ios"
+    ? ActionSheetIOS.showActionSheetWithOptions.mock.lastCall[0].message
+    : screen.getByText(pattern).props.children;
 }
 
 /** Pops the top screen, as the native back button or swipe does. */
 export async function goBack() {
-  const topScreen = screen.UNSAFE_root.findAll((node) => typeof node.type === "string" && node.props.onDismissed).at(-1);
+  const topScreen = screen.UNSAFE_root.findAll((node) => typeof node.type === "string" && node.props.onDismissed).at(
+    -1,
+  );
   await runAndSettle(() => topScreen.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
 }
 

@@ -17,7 +17,14 @@ import { openTestConnection } from "./database";
 const appStateListeners = new Set();
 
 /** Sets up a fresh install that holds `incubations`, on a fake clock. `now` is a local time. */
-export async function installApp({ incubations = [], now = "2025-03-01T10:00", outcomes = {}, temperatureUnit = "fahrenheit", firstWeekday = 1, services: serviceOverrides = {} } = {}) {
+export async function installApp({
+  incubations = [],
+  now = "2025-03-01T10:00",
+  outcomes = {},
+  temperatureUnit = "fahrenheit",
+  firstWeekday = 1,
+  services: serviceOverrides = {},
+} = {}) {
   const { database } = await openTestConnection(incubations);
   jest.useFakeTimers({ now: new Date(now), doNotFake: ["hrtime"] });
   jest.clearAllMocks();

@@ -1,9 +1,14 @@
 import "react-native-gesture-handler/jestSetup";
 
 // Native modules that the UI uses directly. Everything with behaviour worth faking comes in through `services`.
-jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => jest.requireActual("react-native-safe-area-context/jest/mock").default);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("expo-glass-effect", () => ({ GlassView: "GlassView", isLiquidGlassAvailable: jest.fn(() => false) }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{}]), useCalendars: jest.fn() }));

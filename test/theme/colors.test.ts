@@ -5,8 +5,14 @@ const COLOR_PAIRS = [
   ["onPrimary", "primary"],
   ["text", "raised"],
   ["textSecondary", "input"],
-  ...["text", "textSecondary", ...TONES].flatMap((color) => [[color, "background"], [color, "surface"]]),
-  ...TONES.flatMap((tone) => [[tone, `${tone}Subtle`], ["text", `${tone}Subtle`]]),
+  ...["text", "textSecondary", ...TONES].flatMap((color) => [
+    [color, "background"],
+    [color, "surface"],
+  ]),
+  ...TONES.flatMap((tone) => [
+    [tone, `${tone}Subtle`],
+    ["text", `${tone}Subtle`],
+  ]),
 ];
 
 /** Relative luminance, as WCAG 2 defines it. */

@@ -18,11 +18,16 @@ test("excludes a run only from the rates that need its missing count", () => {
 });
 
 test("says how many runs are excluded", () => {
-  expect(describeExcludedRuns(PARTLY_COUNTED_RUNS)).toContain("1 run with no hatched count and 1 run with no fertile count");
+  expect(describeExcludedRuns(PARTLY_COUNTED_RUNS)).toContain(
+    "1 run with no hatched count and 1 run with no fertile count",
+  );
 });
 
 test("groups incubator names regardless of case", () => {
   const runs = ["Other", "Cabinet", "cabinet"].map((incubatorName) => buildIncubation({ incubatorName }));
 
-  expect(summarizeGroups(runs, "incubator")).toMatchObject([{ name: "Cabinet", runCount: 2 }, { name: "Other", runCount: 1 }]);
+  expect(summarizeGroups(runs, "incubator")).toMatchObject([
+    { name: "Cabinet", runCount: 2 },
+    { name: "Other", runCount: 1 },
+  ]);
 });

@@ -13,7 +13,10 @@ test.each([
   ["a byte order mark", `\uFEFF${backupText}`],
   ["indentation and CRLF line ends", JSON.stringify(JSON.parse(backupText), null, 2).replaceAll("\n", "\r\n")],
 ])("reads a backup saved with %s", async (_description, text) => {
-  expect(await readBackup(createPickedFile(text))).toEqual({ ok: true, backup: { preferences: BACKUP_PREFERENCES, incubations: [run] } });
+  expect(await readBackup(createPickedFile(text))).toEqual({
+    ok: true,
+    backup: { preferences: BACKUP_PREFERENCES, incubations: [run] },
+  });
 });
 
 test.each([
@@ -25,10 +28,17 @@ test.each([
   ["invalid preferences", editBackup({ preferences: {} }), /settings/],
   ["a missing list", editBackup({ incubations: null }), /list of runs/],
   ["a null record", editBackup({ incubations: [null] }), /record 1/],
-  ["an invalid value", createBackupText([run, buildIncubation({ incTempF: 37.5 })]), /“incTempF” isn't valid in record 2/],
+  [
+    "an invalid value",
+    createBackupText([run, buildIncubation({ incTempF: 37.5 })]),
+    /“incTempF” isn't valid in record 2/,
+  ],
   ["a repeated id", createBackupText([run, run]), /same run twice/],
 ])("names the cause when it refuses %s", async (_description, text, expectedMessage) => {
-  expect(await readBackup(createPickedFile(text))).toEqual({ ok: false, message: expect.stringMatching(expectedMessage) });
+  expect(await readBackup(createPickedFile(text))).toEqual({
+    ok: false,
+    message: expect.stringMatching(expectedMessage),
+  });
 });
 
 test("refuses a file over 50 MB without reading it", async () => {

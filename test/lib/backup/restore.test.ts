@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { buildArchivedIncubation, buildCandling, buildIncubation, buildNote, buildWeighing } from "@/dev/scenarios/factories";
+import {
+  buildArchivedIncubation,
+  buildCandling,
+  buildIncubation,
+  buildNote,
+  buildWeighing,
+} from "@/dev/scenarios/factories";
 import { readBackup } from "@/lib/backup/readBackup";
 import { planRestore, restoreRuns } from "@/lib/backup/restore";
 import { readIncubation, readIncubations } from "@/lib/database/incubationTable";
@@ -23,7 +29,11 @@ const runArbitrary = fc
     turningTimes: fc.subarray(["07:00", "14:00"]),
   })
   .map(({ isArchived, note, grams, ...fields }) => {
-    const log = [buildNote(fields.setDate, note), buildWeighing(fields.setDate, grams), buildCandling(fields.setDate, 2, 1)];
+    const log = [
+      buildNote(fields.setDate, note),
+      buildWeighing(fields.setDate, grams),
+      buildCandling(fields.setDate, 2, 1),
+    ];
     return (isArchived ? buildArchivedIncubation : buildIncubation)({ ...fields, log });
   });
 

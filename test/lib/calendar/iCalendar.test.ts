@@ -13,7 +13,13 @@ function exportEvents(run) {
 test.each(TIME_ZONES)("writes one-day events on the milestone dates in %s", (timeZone) => {
   setTimeZone(timeZone);
 
-  expect(exportEvents(buildIncubation()).map(({ datetype, start, end }) => [datetype, getLocalDate(start), getLocalDate(end)])).toEqual([
+  expect(
+    exportEvents(buildIncubation()).map(({ datetype, start, end }) => [
+      datetype,
+      getLocalDate(start),
+      getLocalDate(end),
+    ]),
+  ).toEqual([
     ["date", "2025-03-08", "2025-03-09"],
     ["date", "2025-03-19", "2025-03-20"],
     ["date", "2025-03-21", "2025-03-22"],
@@ -21,9 +27,14 @@ test.each(TIME_ZONES)("writes one-day events on the milestone dates in %s", (tim
   ]);
 });
 
-test.each(['Barn, "big"; one', "two\nlines", "x\nEND:VEVENT", "Étable 🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣"])("keeps the name %j intact", (incubatorName) => {
-  expect(exportEvents(buildIncubation({ incubatorName }))[0].summary).toBe(`Candle: Chicken (Run 1 – ${incubatorName})`);
-});
+test.each(['Barn, "big"; one', "two\nlines", "x\nEND:VEVENT", "Étable 🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣🐣"])(
+  "keeps the name %j intact",
+  (incubatorName) => {
+    expect(exportEvents(buildIncubation({ incubatorName }))[0].summary).toBe(
+      `Candle: Chicken (Run 1 – ${incubatorName})`,
+    );
+  },
+);
 
 test("an edited run keeps its event ids, with a higher sequence", () => {
   const run = buildIncubation();

@@ -6,7 +6,9 @@ test.each([
   [1002, null],
 ])("reads taxon %i from the cache as %j", async (externalTaxonId, expected) => {
   const { connection, database } = await openTestConnection();
-  await database.execAsync("INSERT INTO speciesExtras VALUES (1001, 'Red junglefowl', 'file:///photo.jpg', '2025-03-01T00:00:00Z')");
+  await database.execAsync(
+    "INSERT INTO speciesExtras VALUES (1001, 'Red junglefowl', 'file:///photo.jpg', '2025-03-01T00:00:00Z')",
+  );
 
   expect(await createCachedSpeciesExtras(connection).getSpeciesExtra(externalTaxonId)).toEqual(expected);
 });

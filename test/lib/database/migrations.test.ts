@@ -15,9 +15,13 @@ test("applies only the pending migrations", async () => {
 test("rolls back a failed migration together with its user_version", async () => {
   const database = await createTestDatabase();
 
-  await expect(migrateDatabase(database, [FIRST_MIGRATION, "DELETE FROM samples; INVALID"])).rejects.toThrow("syntax error");
+  await expect(migrateDatabase(database, [FIRST_MIGRATION, "DELETE FROM samples; INVALID"])).rejects.toThrow(
+    "syntax error",
+  );
 
-  expect(await database.getAllAsync("SELECT value, user_version FROM samples, pragma_user_version", [])).toEqual([{ value: 1, user_version: 1 }]);
+  expect(await database.getAllAsync("SELECT value, user_version FROM samples, pragma_user_version", [])).toEqual([
+    { value: 1, user_version: 1 },
+  ]);
 });
 
 test("refuses a database with a newer user_version", async () => {

@@ -54,5 +54,8 @@ test("a clone of run 9999 is run 1", () => {
 test("changing to a broody bird turns daily care off", () => {
   const run = buildIncubation({ varietyId: "duck", turningTimes: ["07:00"], coolingTime: "18:00" });
 
-  expect(applyFormValues(run, { ...getEditFormValues(run, "F"), method: "broody" })).toMatchObject({ turningTimes: [], coolingTime: null });
+  expect(applyFormValues(run, { ...getEditFormValues(run, "F"), method: "broody" })).toMatchObject({
+    turningTimes: [],
+    coolingTime: null,
+  });
 });

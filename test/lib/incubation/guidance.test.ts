@@ -10,7 +10,7 @@ test.each([
   [70, "raise humidity to 70 %"],
   [50, "keep humidity at 50 %"],
   [40, "lower humidity to 40 %"],
-])("words a change from 50 % to %i % humidity", (hatchRH, expectedText) => {
+])("words a change of humidity from 50 to %i percent", (hatchRH, expectedText) => {
   expect(getGuidance(buildIncubation({ incRH: 50, hatchRH }), "2025-03-19", "F").message).toContain(expectedText);
 });
 

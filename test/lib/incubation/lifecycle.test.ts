@@ -30,7 +30,9 @@ test("an invalid edit is rejected", async () => {
   const run = buildIncubation();
   const { database } = await openTestConnection([run]);
 
-  await expect(editIncubation(database, run.id, (stored) => ({ ...stored, eggsHatched: 13 }), NOW)).rejects.toThrow("Hatched can't be more");
+  await expect(editIncubation(database, run.id, (stored) => ({ ...stored, eggsHatched: 13 }), NOW)).rejects.toThrow(
+    "Hatched can't be more",
+  );
 });
 
 test("an edit sets updatedAt", async () => {

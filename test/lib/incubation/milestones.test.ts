@@ -36,5 +36,10 @@ test.each([
 test("sorts by the next step, with runs past their hatch date first", () => {
   const runs = ["2025-03-18", "2025-03-21", "2025-03-01", "2025-02-20"].map((setDate) => buildIncubation({ setDate }));
 
-  expect(sortByNextStep(runs, "2025-03-19").map(({ setDate }) => setDate)).toEqual(["2025-02-20", "2025-03-01", "2025-03-21", "2025-03-18"]);
+  expect(sortByNextStep(runs, "2025-03-19").map(({ setDate }) => setDate)).toEqual([
+    "2025-02-20",
+    "2025-03-01",
+    "2025-03-21",
+    "2025-03-18",
+  ]);
 });

@@ -13,7 +13,9 @@ test("accepts exactly the offsets with 1 ≤ candle < stop ≤ pip ≤ period �
   assertProperty(
     fc.property(day, day, day, day, (candleDay, stopRotationDay, pipDay, periodDays) => {
       const isOrdered = candleDay < stopRotationDay && stopRotationDay <= pipDay && pipDay <= periodDays;
-      expect(isValid({ candleDay, stopRotationDay, pipDay, periodDays })).toBe(isOrdered && candleDay >= 1 && periodDays <= 90);
+      expect(isValid({ candleDay, stopRotationDay, pipDay, periodDays })).toBe(
+        isOrdered && candleDay >= 1 && periodDays <= 90,
+      );
     }),
     2000,
   );
@@ -30,6 +32,14 @@ test("accepts exactly the counts with hatched ≤ fertile ≤ set ≤ 500", () =
   );
 });
 
-test.each([{ incTempF: 89.9 }, { hatchTempF: 105.1 }, { incRH: 9 }, { hatchRH: 50.5 }, { runNumber: 0 }, { setDate: "2025-02-30" }, { turningTimes: ["25:00"] }])("rejects %j", (overrides) => {
+test.each([
+  { incTempF: 89.9 },
+  { hatchTempF: 105.1 },
+  { incRH: 9 },
+  { hatchRH: 50.5 },
+  { runNumber: 0 },
+  { setDate: "2025-02-30" },
+  { turningTimes: ["25:00"] },
+])("rejects %j", (overrides) => {
   expect(isValid(overrides)).toBe(false);
 });

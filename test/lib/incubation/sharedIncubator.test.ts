@@ -4,23 +4,31 @@ import { describeLockdownConflict, findLockdownConflicts } from "@/lib/incubatio
 const firstRun = buildIncubation({ setDate: "2025-03-01" });
 
 function describeConflicts(run, otherRun, today = "2025-03-10") {
-  return findLockdownConflicts(run, [run, otherRun], today).map((conflict) => describeLockdownConflict(conflict, today));
+  return findLockdownConflicts(run, [run, otherRun], today).map((conflict) =>
+    describeLockdownConflict(conflict, today),
+  );
 }
 
 test("names the later run that still needs turning", () => {
   const laterRun = buildIncubation({ runNumber: 2, setDate: "2025-03-08" });
 
-  expect(describeConflicts(firstRun, laterRun)).toEqual(["Run 2 (Chicken) still needs turning from Mar 19 to Mar 22, while this run is in lockdown."]);
+  expect(describeConflicts(firstRun, laterRun)).toEqual([
+    "Run 2 (Chicken) still needs turning from Mar 19 to Mar 22, while this run is in lockdown.",
+  ]);
 });
 
 test("names the earlier run that is in lockdown", () => {
   const laterRun = buildIncubation({ setDate: "2025-03-02" });
 
-  expect(describeConflicts(laterRun, firstRun)).toEqual(["Run 1 (Chicken) is in lockdown on Mar 19, while this run still needs turning."]);
+  expect(describeConflicts(laterRun, firstRun)).toEqual([
+    "Run 1 (Chicken) is in lockdown on Mar 19, while this run still needs turning.",
+  ]);
 });
 
 test("matches incubator names regardless of case and outer spaces", () => {
-  expect(describeConflicts(firstRun, buildIncubation({ incubatorName: " incubator a ", setDate: "2025-03-08" }))).toHaveLength(1);
+  expect(
+    describeConflicts(firstRun, buildIncubation({ incubatorName: " incubator a ", setDate: "2025-03-08" })),
+  ).toHaveLength(1);
 });
 
 test.each([

@@ -10,7 +10,9 @@ const PUBLISHED_TABLE = {
   65: [88.0, 89.0, 91.0],
   70: [89.7, 90.7, 92.7],
 };
-const cases = Object.entries(PUBLISHED_TABLE).flatMap(([humidity, wetBulbsF]) => wetBulbsF.map((wetBulbF, index) => [DRY_BULBS_F[index], Number(humidity), wetBulbF]));
+const cases = Object.entries(PUBLISHED_TABLE).flatMap(([humidity, wetBulbsF]) =>
+  wetBulbsF.map((wetBulbF, index) => [DRY_BULBS_F[index], Number(humidity), wetBulbF]),
+);
 
 test.each(cases)("%i °F at %i percent is within 0.3 °F of the published %f °F", (dryBulbF, humidity, expectedF) => {
   expect(Math.abs(calculateWetBulbF(dryBulbF, humidity) - expectedF)).toBeLessThanOrEqual(0.3);

@@ -29,7 +29,10 @@ test("deleting the only candling clears a derived fertile count", () => {
 });
 
 test("keeps the log in date order", () => {
-  expect(saveLogEntry(candledRun, buildNote("2025-03-02", "Earlier")).log.map(({ kind }) => kind)).toEqual(["note", "candling"]);
+  expect(saveLogEntry(candledRun, buildNote("2025-03-02", "Earlier")).log.map(({ kind }) => kind)).toEqual([
+    "note",
+    "candling",
+  ]);
 });
 
 test.each([
@@ -54,7 +57,8 @@ function saveDrafts(run, drafts) {
 }
 
 const EDITS = {
-  addCandling: (run, first, second) => saveIfValid(run, buildCandling(addDays(run.setDate, first), first % 5, second % 5)),
+  addCandling: (run, first, second) =>
+    saveIfValid(run, buildCandling(addDays(run.setDate, first), first % 5, second % 5)),
   editCandling: (run, first, second) => saveIfValid(run, { ...candling, clearCount: first, stoppedCount: second }),
   addWeighing: (run, first, second) => saveIfValid(run, buildWeighing(TODAY, first * 50, second)),
   deleteEntry: (run, first) => deleteLogEntry(run, run.log[first % run.log.length]?.id),
@@ -66,7 +70,10 @@ const EDITS = {
 };
 
 test("no sequence of log and count edits breaks the count rules", () => {
-  const editsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.nat(16), fc.nat(16)), { maxLength: 30, size: "max" });
+  const editsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.nat(16), fc.nat(16)), {
+    maxLength: 30,
+    size: "max",
+  });
 
   assertProperty(
     fc.property(editsArbitrary, (edits) => {

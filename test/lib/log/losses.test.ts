@@ -2,7 +2,11 @@ import { buildCandling, buildIncubation } from "@/dev/scenarios/factories";
 import { countLosses, getFindings } from "@/lib/log/losses";
 
 test("a stopped embryo that hatched after all is not a loss", () => {
-  expect(countLosses(buildIncubation({ log: [buildCandling("2025-03-08", 2, 1)], eggsHatched: 10 }))).toEqual({ clear: 2, stopped: 0, unhatched: 0 });
+  expect(countLosses(buildIncubation({ log: [buildCandling("2025-03-08", 2, 1)], eggsHatched: 10 }))).toEqual({
+    clear: 2,
+    stopped: 0,
+    unhatched: 0,
+  });
 });
 
 test.each([

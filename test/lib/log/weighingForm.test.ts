@@ -17,5 +17,7 @@ test("an untouched weight does not drift through ounces", () => {
 });
 
 test("refuses grams that could have a thousands separator or a decimal comma", () => {
-  expect(findWeighingFormErrors(buildIncubation(), { ...values, weight: "1,250" }, "2025-03-01").weight).toBe("1,250 can be read two ways. Enter 1250 or 1,25.");
+  expect(findWeighingFormErrors(buildIncubation(), { ...values, weight: "1,250" }, "2025-03-01").weight).toBe(
+    "1,250 can be read two ways. Enter 1250 or 1,25.",
+  );
 });

@@ -15,15 +15,24 @@ test.each([
 ])("the band of a 26.49 g Amazon egg on day %i is %f to %f g", (day, expectedMax, expectedMin) => {
   const { target } = analyzeWeighings();
 
-  expect(getTargetWeightRange(26.49, target, day, 25)).toEqual({ min: expect.closeTo(expectedMin), max: expect.closeTo(expectedMax) });
+  expect(getTargetWeightRange(26.49, target, day, 25)).toEqual({
+    min: expect.closeTo(expectedMin),
+    max: expect.closeTo(expectedMax),
+  });
 });
 
 test("projects the published Amazon weights to a 14.6 % loss", () => {
-  expect(analyzeWeighings([0, 26.49], [5, 25.71], [15, 24.21], [20, 23.38])).toMatchObject({ status: "onTrack", projection: { loss: expect.closeTo(14.57) } });
+  expect(analyzeWeighings([0, 26.49], [5, 25.71], [15, 24.21], [20, 23.38])).toMatchObject({
+    status: "onTrack",
+    projection: { loss: expect.closeTo(14.57) },
+  });
 });
 
 test("estimates the starting weight when the first weighing is after day 0", () => {
-  expect(analyzeWeighings([5, 97], [10, 94])).toMatchObject({ startGrams: expect.closeTo(100), projection: { loss: expect.closeTo(15) } });
+  expect(analyzeWeighings([5, 97], [10, 94])).toMatchObject({
+    startGrams: expect.closeTo(100),
+    projection: { loss: expect.closeTo(15) },
+  });
 });
 
 test("removing eggs does not read as loss", () => {

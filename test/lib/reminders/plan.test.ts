@@ -19,11 +19,15 @@ function buildStaggeredRuns(runCount) {
 
 describe("milestones", () => {
   test("the lockdown reminder names the run, the action and the humidity", () => {
-    expect(planPending([buildIncubation({ runNumber: 12 })])[1].text).toBe("Run 12 – Incubator A: stop turning eggs today, raise humidity to 70 % and keep the lid closed.");
+    expect(planPending([buildIncubation({ runNumber: 12 })])[1].text).toBe(
+      "Run 12 – Incubator A: stop turning eggs today, raise humidity to 70 % and keep the lid closed.",
+    );
   });
 
   test("a broody run's lockdown reminder is worded for a bird", () => {
-    expect(planPending([buildIncubation({ method: "broody", incubatorName: "" })])[1].text).toBe("Run 1 – Broody bird: leave the nest undisturbed from today.");
+    expect(planPending([buildIncubation({ method: "broody", incubatorName: "" })])[1].text).toBe(
+      "Run 1 – Broody bird: leave the nest undisturbed from today.",
+    );
   });
 
   test.each([
@@ -36,7 +40,9 @@ describe("milestones", () => {
   test("a reminder after a clock change fires at the local time", () => {
     setTimeZone("Europe/Berlin");
 
-    expect(planPending([buildIncubation({ setDate: "2025-03-20" })])[1].fireAt).toEqual(new Date("2025-04-07T08:00+02:00"));
+    expect(planPending([buildIncubation({ setDate: "2025-03-20" })])[1].fireAt).toEqual(
+      new Date("2025-04-07T08:00+02:00"),
+    );
   });
 
   test.each([
@@ -57,7 +63,10 @@ describe("the trigger limit", () => {
 
   test("past 50, the earliest 49 are followed by a notice at the time of the 50th", () => {
     const runs = buildStaggeredRuns(17);
-    const allTimes = runs.flatMap((run) => getStepReminders(run, "08:00")).map(({ fireAt }) => fireAt).sort((first, second) => first - second);
+    const allTimes = runs
+      .flatMap((run) => getStepReminders(run, "08:00"))
+      .map(({ fireAt }) => fireAt)
+      .sort((first, second) => first - second);
 
     const pending = planPending(runs);
 
@@ -71,7 +80,9 @@ describe("the trigger limit", () => {
     const firstPlan = planPending(runs);
     const secondPlan = planPending(runs, firstPlan.at(-1).fireAt);
 
-    expect(new Set([...firstPlan, ...secondPlan].map(({ fireAt }) => getLocalDate(fireAt)))).toEqual(new Set(["2025-03-08", "2025-03-19", "2025-03-21", "2025-03-22"]));
+    expect(new Set([...firstPlan, ...secondPlan].map(({ fireAt }) => getLocalDate(fireAt)))).toEqual(
+      new Set(["2025-03-08", "2025-03-19", "2025-03-21", "2025-03-22"]),
+    );
   });
 
   test("with 30 runs, turning reminders displace no milestone", () => {
@@ -95,20 +106,31 @@ describe("daily care", () => {
   test("turning runs from day 1 to the day before lockdown", () => {
     const reminders = filterByPrefix(planPending([buildIncubation({ turningTimes: ["21:00"] })]), "turning");
 
-    expect(reminders.map(({ fireAt }) => getLocalDate(fireAt))).toEqual(Array.from({ length: 17 }, (_, index) => addDays("2025-03-02", index)));
+    expect(reminders.map(({ fireAt }) => getLocalDate(fireAt))).toEqual(
+      Array.from({ length: 17 }, (_, index) => addDays("2025-03-02", index)),
+    );
   });
 
   test.each([
     [23, "2025-03-23"],
     [26, "2025-03-25"],
   ])("with lockdown on day %i of 28, cooling runs from day 10 to %s", (stopRotationDay, expectedLastDate) => {
-    const reminders = filterByPrefix(planPending([buildIncubation({ varietyId: "duck", stopRotationDay, coolingTime: "18:00" })]), "cooling");
+    const reminders = filterByPrefix(
+      planPending([buildIncubation({ varietyId: "duck", stopRotationDay, coolingTime: "18:00" })]),
+      "cooling",
+    );
 
-    expect([reminders[0], reminders.at(-1)].map(({ fireAt }) => getLocalDate(fireAt))).toEqual(["2025-03-11", expectedLastDate]);
+    expect([reminders[0], reminders.at(-1)].map(({ fireAt }) => getLocalDate(fireAt))).toEqual([
+      "2025-03-11",
+      expectedLastDate,
+    ]);
   });
 
   test("runs share a notification until one of them reaches lockdown", () => {
-    const runs = [buildIncubation({ turningTimes: ["12:00"] }), buildIncubation({ runNumber: 2, setDate: "2025-03-02", turningTimes: ["12:00"] })];
+    const runs = [
+      buildIncubation({ turningTimes: ["12:00"] }),
+      buildIncubation({ runNumber: 2, setDate: "2025-03-02", turningTimes: ["12:00"] }),
+    ];
 
     expect(filterByPrefix(planPending(runs, "2025-03-18T10:00"), "turning")).toMatchObject([
       { text: "Run 1 – Incubator A, Run 2 – Incubator A", runId: null },

@@ -80,17 +80,28 @@ test("a reminder whose time passes during the sync is not a failure", async () =
 /** Each takes the sync options, an arbitrary active run and an arbitrary integer from 0 to 23. */
 const OPERATIONS = {
   createRun: ({ database }, _run, value) =>
-    writeIncubation(database, buildIncubation({ setDate: addDays(getLocalDate(new Date()), 2 - value), turningTimes: value % 3 === 0 ? ["06:00", "12:00", "22:00"] : [] })),
-  editRun: ({ database }, run, value) => run && writeIncubation(database, { ...run, setDate: addDays(run.setDate, (value % 5) - 2) }),
+    writeIncubation(
+      database,
+      buildIncubation({
+        setDate: addDays(getLocalDate(new Date()), 2 - value),
+        turningTimes: value % 3 === 0 ? ["06:00", "12:00", "22:00"] : [],
+      }),
+    ),
+  editRun: ({ database }, run, value) =>
+    run && writeIncubation(database, { ...run, setDate: addDays(run.setDate, (value % 5) - 2) }),
   archiveRun: ({ database }, run) => run && archiveIncubation(database, run.id, new Date()),
   deleteRun: ({ database }, run) => run && deleteIncubation(database, run.id),
   changeClock: (_options, _run, value) => jest.setSystemTime(Date.now() + (value - 6) * 5 * 3_600_000),
   changeTimeZone: (_options, _run, value) => setTimeZone(TIME_ZONES[value % TIME_ZONES.length]),
-  changeNotifyTime: (options, _run, value) => Object.assign(options, { notifyTime: `${String(value).padStart(2, "0")}:30` }),
+  changeNotifyTime: (options, _run, value) =>
+    Object.assign(options, { notifyTime: `${String(value).padStart(2, "0")}:30` }),
 };
 
 test("after any sequence of changes, the pending future reminders equal the plan", async () => {
-  const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom("createRun", "createRun", ...Object.keys(OPERATIONS)), fc.nat(23)), { maxLength: 40, size: "max" });
+  const stepsArbitrary = fc.array(
+    fc.tuple(fc.constantFrom("createRun", "createRun", ...Object.keys(OPERATIONS)), fc.nat(23)),
+    { maxLength: 40, size: "max" },
+  );
 
   await assertProperty(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
@@ -103,7 +114,9 @@ test("after any sequence of changes, the pending future reminders equal the plan
 
         runs = await readIncubations(options.database, "active");
         const futureTriggers = options.reminders.getTriggers().filter(({ fireAt }) => fireAt > new Date());
-        expect(indexById(futureTriggers)).toEqual(indexById(planReminders(runs, options.notifyTime, new Date()).pending));
+        expect(indexById(futureTriggers)).toEqual(
+          indexById(planReminders(runs, options.notifyTime, new Date()).pending),
+        );
       }
     }),
     60,
