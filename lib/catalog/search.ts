@@ -37,6 +37,9 @@ export function searchVarieties(query: string): Variety[] {
   const literalResults = getSearchIndex().search(createLiteralQuery(terms));
   const results = literalResults.length > 0 ? literalResults : getSearchIndex().search(createTypoQuery(terms));
 
+  // A leading word is often a colour or a strain that the catalog does not list, as in "white silkie".
+  if (results.length === 0 && terms.length > 1) return searchVarieties(terms.slice(1).join(" "));
+
   const joinedQuery = terms.join("");
   const isWholeName = (result: SearchResult): boolean => result.joinedNames.includes(joinedQuery);
   const rankedResults = [...results.filter(isWholeName), ...results.filter((result) => !isWholeName(result))];

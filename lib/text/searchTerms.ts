@@ -3,7 +3,7 @@ const APOSTROPHES = /['‘’ʻʼ`]/g;
 /** Whitespace, ASCII punctuation and Unicode's General Punctuation block. Letters of every script are kept. */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u2000-\u206f]+/;
 
-/** Splits `text` into lowercase terms without accents or apostrophes, and spells "gray" as "grey". */
+/** Splits `text` into lowercase terms without accents or apostrophes, and spells "gray" as "grey" and "geese" as "goose". */
 export function getSearchTerms(text: string): string[] {
   return text
     .toLowerCase()
@@ -11,6 +11,7 @@ export function getSearchTerms(text: string): string[] {
     .replace(COMBINING_MARKS, "")
     .replace(APOSTROPHES, "")
     .replace(/gray/g, "grey")
+    .replace(/geese/g, "goose")
     .split(SEPARATORS)
     .filter((term) => term !== "");
 }

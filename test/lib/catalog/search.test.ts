@@ -104,3 +104,11 @@ test("returns distinct varieties for any text", () => {
     }),
   );
 });
+
+test.each([
+  ["white silkie", "silkie"],
+  ["geese", "goose"],
+  ["pheasant", "ring-necked-pheasant"],
+])("a keeper's phrase %j puts %s first", (query, expectedId) => {
+  expect(searchVarieties(query)[0].id).toBe(expectedId);
+});
