@@ -1,10 +1,10 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ActionMenuProvider } from "@/components/ui/ActionMenuProvider";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { ServicesContext, type Services } from "@/contexts/ServicesContext";
 import { createQueryClient } from "@/hooks/queryClient";
@@ -26,13 +26,13 @@ export function App({ services }: AppProps): ReactNode {
             <KeyboardProvider>
               <ThemeProvider>
                 <StatusBar style="auto" />
-                <ActionSheetProvider>
+                <ActionMenuProvider>
                   <ErrorBoundary>
                     <Startup>
                       <RootNavigator />
                     </Startup>
                   </ErrorBoundary>
-                </ActionSheetProvider>
+                </ActionMenuProvider>
                 <ToastHost />
               </ThemeProvider>
             </KeyboardProvider>

@@ -1,7 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { HeaderButton } from "@/components/ui/HeaderButton";
+import { HeaderTitle } from "@/components/ui/HeaderTitle";
 import { ReminderContext } from "@/contexts/ReminderContext";
 import { useEntitlementSync } from "@/hooks/useEntitlement";
 import { useReminderPresses } from "@/hooks/useReminderPresses";
@@ -29,6 +31,10 @@ import { WeightLossScreen } from "./WeightLossScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// iOS fits its native title between the header's buttons. Android's centred title is an unconstrained text.
+const headerTitle: NativeStackNavigationOptions["headerTitle"] =
+  Platform.OS === "android" ? (props) => <HeaderTitle {...props} /> : undefined;
+
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -40,7 +46,7 @@ export function RootNavigator(): ReactNode {
   return (
     <ReminderContext value={reminderState}>
       <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)} onReady={() => setIsReady(true)}>
-        <Stack.Navigator screenOptions={{ ...createStackOptions(theme), title: "" }}>
+        <Stack.Navigator screenOptions={{ ...createStackOptions(theme), title: "", headerTitle }}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: "Pipwell" }} />
           <Stack.Screen name="IncubationDetail" component={IncubationDetailScreen} />
           <Stack.Screen name="VarietyDetail" component={VarietyDetailScreen} />
@@ -54,6 +60,8 @@ export function RootNavigator(): ReactNode {
             screenOptions={({ navigation }) => ({
               presentation: "modal",
               headerBackVisible: false,
+              headerLeftBackgroundVisible: false,
+              headerRightBackgroundVisible: false,
               headerLeft: () => <HeaderButton label="Cancel" variant="cancel" onPress={navigation.goBack} />,
             })}
           >

@@ -6,8 +6,8 @@ export type ReminderState = {
   status: ReminderStatus | null;
   areRemindersOff: boolean;
   /** Asks for notification permission if the system still allows it, then syncs. */
-  requestPermission: () => Promise<ReminderStatus>;
-  /** Like `requestPermission`, and opens the system settings when no prompt could be shown. */
+  requestPermission: () => Promise<void>;
+  /** Asks for permission if it is undetermined. Otherwise syncs again, and opens the system settings if still off. */
   enableReminders: () => Promise<void>;
 };
 

@@ -41,7 +41,12 @@ export function useEggCounts(incubation: Incubation): (field: CountField) => Cou
   }
 
   useAppStateChange("background", () => saveDrafts(drafts));
-  const handleLeave = useEffectEvent(() => saveDrafts(drafts));
+  const handleLeave = useEffectEvent(() => {
+    saveDrafts(drafts);
+    // The next screen may change the run, which would make a rejected count's error stale.
+    setDrafts({});
+    setErrors({});
+  });
   useEffect(() => (isFocused ? () => handleLeave() : undefined), [isFocused]);
 
   return (field) => ({

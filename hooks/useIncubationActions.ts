@@ -1,10 +1,10 @@
+import { useActionMenu, type MenuAction } from "@/contexts/ActionMenuContext";
 import { useConnection } from "@/contexts/ConnectionContext";
 import { FreeLimitError } from "@/lib/billing/freeLimit";
 import { readIncubation } from "@/lib/database/incubationTable";
 import { formatRunName } from "@/lib/incubation/runName";
 import type { Incubation } from "@/lib/incubation/schema";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
-import { useActionMenu, type MenuAction } from "./useActionMenu";
 import { useArchiveIncubation, useDeleteIncubation, useUnarchiveIncubation } from "./useIncubationMutations";
 import { useStartIncubation } from "./useStartIncubation";
 

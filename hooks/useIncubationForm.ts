@@ -1,4 +1,3 @@
-import { StackActions } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useReminderState } from "@/contexts/ReminderContext";
@@ -15,6 +14,7 @@ import {
 import { getInitialFields, type RunFields } from "@/lib/incubation/newIncubation";
 import type { Incubation } from "@/lib/incubation/schema";
 import type { UsageHistory } from "@/lib/incubation/suggestions";
+import { createShowIncubationAction } from "@/navigation/actions";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
 import { usePreferences } from "@/stores/preferencesStore";
 import { showToast } from "./toasts";
@@ -70,7 +70,7 @@ export function useIncubationForm({ incubation, template, history }: IncubationF
       navigation.goBack();
     } else {
       await createIncubation(applyFormValues(run, values), { onError: handleCreateError });
-      navigation.dispatch(StackActions.replace("IncubationDetail", { incubationId: run.id }));
+      navigation.dispatch((state) => createShowIncubationAction(state, run.id));
     }
     showToast("success", "Incubation saved");
     requestPermission();

@@ -18,6 +18,7 @@ export function useReminderSync(): ReminderState {
   const { data: serializedInputs } = useActiveIncubations(serializeReminderInputs);
   const [enqueueTask] = useState(createSerialQueue);
   const [status, setStatus] = useState<ReminderStatus | null>(null);
+  const [isPrompting, setIsPrompting] = useState(false);
 
   function runSync(): Promise<ReminderStatus> {
     return enqueueTask(async () => {
@@ -38,16 +39,19 @@ export function useReminderSync(): ReminderState {
   }, [serializedInputs, notifyTime]);
   useAppStateChange("active", runSync);
 
-  async function requestPermission(): Promise<ReminderStatus> {
-    if (status === "granted") return status;
+  async function requestPermission(): Promise<void> {
+    if (status === "granted") return;
+    setIsPrompting(true);
     await reminders.requestPermission();
-    return runSync();
+    await runSync();
+    setIsPrompting(false);
   }
 
   async function enableReminders(): Promise<void> {
-    const nextStatus = await requestPermission();
-    if (nextStatus !== "granted" && status !== "undetermined") await Linking.openSettings();
+    if (status === "undetermined") return requestPermission();
+    if ((await runSync()) !== "granted") await Linking.openSettings();
   }
 
-  return { status, areRemindersOff: status !== null && status !== "granted", requestPermission, enableReminders };
+  const areRemindersOff = status !== null && status !== "granted" && !isPrompting;
+  return { status, areRemindersOff, requestPermission, enableReminders };
 }

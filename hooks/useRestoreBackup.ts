@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useActionMenu } from "@/contexts/ActionMenuContext";
 import { useConnection } from "@/contexts/ConnectionContext";
 import { useReminderState } from "@/contexts/ReminderContext";
 import { useServices } from "@/contexts/ServicesContext";
@@ -7,7 +8,6 @@ import { readBackup } from "@/lib/backup/readBackup";
 import { describeRestorePlan, planRestore } from "@/lib/backup/restore";
 import { updatePreferences } from "@/stores/preferencesStore";
 import { showToast } from "./toasts";
-import { useActionMenu } from "./useActionMenu";
 import { useRestoreRuns } from "./useIncubationMutations";
 
 /** `startRestore` picks a file, validates it, says what would change, and restores it once the keeper confirms. */

@@ -86,7 +86,7 @@ export function createStoreBilling(): Billing {
     getProduct,
     buyProduct: () => connectToStore().then(runPurchaseFlow).catch(createFailure),
     queryPurchase: () => connectToStore().then(readOwnership).catch(createFailure),
-    restorePurchase: () => connectToStore().then(restorePurchases).then(readOwnership).catch(createFailure),
+    restorePurchase: () => connectToStore().then(refreshPurchases).then(readOwnership).catch(createFailure),
 
     async finishPurchase(purchaseToken) {
       const purchase = purchasesByToken.get(purchaseToken);
@@ -107,6 +107,15 @@ export function createStoreBilling(): Billing {
 /** `initConnection` returns at once when connected. It rejects on Android and resolves false on iOS when it fails. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error("Purchases are turned off on this phone.");
+}
+
+async function refreshPurchases(): Promise<void> {
+  // On iOS a cancelled sign-in rejects with a native exception's text, and without the cancellation code.
+  await restorePurchases().catch((cause) => {
+    throw new Error("The restore didn't finish. Check your connection and sign in to the store to try again.", {
+      cause,
+    });
+  });
 }
 
 async function getProduct(): Promise<Product> {

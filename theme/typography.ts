@@ -1,9 +1,13 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_400Regular_Italic } from "@expo-google-fonts/figtree/400Regular_Italic";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 
-export const FONT_ASSETS = { Figtree_400Regular, Figtree_400Regular_Italic, Figtree_600SemiBold, Figtree_700Bold };
+const TEXT_FONTS = { Figtree_400Regular, Figtree_400Regular_Italic, Figtree_600SemiBold, Figtree_700Bold };
+
+export const FONT_ASSETS = { ...TEXT_FONTS, ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 /** Android needs one font family for each weight, so styles set `fontFamily` and never `fontWeight`. */
 export const FONT_FAMILIES = {
@@ -11,7 +15,7 @@ export const FONT_FAMILIES = {
   italic: "Figtree_400Regular_Italic",
   semibold: "Figtree_600SemiBold",
   bold: "Figtree_700Bold",
-} satisfies Record<string, keyof typeof FONT_ASSETS>;
+} satisfies Record<string, keyof typeof TEXT_FONTS>;
 
 export type FontName = keyof typeof FONT_FAMILIES;
 

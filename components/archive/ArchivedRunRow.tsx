@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { IncubationRow } from "@/components/incubation/IncubationRow";
 import { RowValue } from "@/components/ui/RowValue";
 import { SwipeActions } from "@/components/ui/SwipeActions";
-import { useActionMenu, type MenuAction } from "@/hooks/useActionMenu";
+import { useActionMenu, type MenuAction } from "@/contexts/ActionMenuContext";
 import { calculateRates, formatPercentage } from "@/lib/incubation/rates";
 import { formatRunName } from "@/lib/incubation/runName";
 import type { Incubation } from "@/lib/incubation/schema";

@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { HeaderButton } from "@/components/ui/HeaderButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { useActionMenu } from "@/hooks/useActionMenu";
+import { useActionMenu } from "@/contexts/ActionMenuContext";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
 import { ThemeProvider, useTheme } from "@/theme/ThemeProvider";
 import { FormScrollView } from "./FormScrollView";

@@ -1,6 +1,6 @@
 import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
 import type { View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 
 /** The space above an error message after scrolling, which keeps the message's field visible. */
@@ -21,6 +21,8 @@ export function FormScrollView({ submitCount, children }: FormScrollViewProps): 
     const frameId = requestAnimationFrame(async () => {
       const content = contentRef.current;
       if (!content || errorViews.size === 0) return;
+      // The scroll view adjusts its own offset until the keyboard is hidden.
+      await KeyboardController.dismiss();
       const offsets = await Promise.all([...errorViews].map((view) => measureTopOffset(view, content)));
       scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - FIELD_CLEARANCE) });
     });

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ChipList } from "@/components/ui/ChipList";
 import { Row } from "@/components/ui/Row";
-import { TextInput } from "@/components/ui/TextInput";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/theme/ThemeProvider";
 import { FieldMessage } from "./FieldMessage";
 import { getFieldBoxClasses } from "./fieldStyle";
+import { InputBox } from "./InputBox";
 
-const MIN_INPUT_WIDTH = 140;
+const MIN_INPUT_WIDTH = 126;
 const MAX_SUGGESTION_COUNT = 20;
 
 type NameFieldProps = {
@@ -27,14 +27,12 @@ export function NameField({ label, suggestions, error, ...inputProps }: NameFiel
   const minWidth = MIN_INPUT_WIDTH * useFontScale();
 
   const input = (
-    <TextInput
+    <InputBox
       aria-label={label}
       accessibilityHint={error}
       font={inputProps.value === "" ? "regular" : "semibold"}
       autoCorrect={false}
-      returnKeyType="done"
-      selectTextOnFocus
-      style={tw.style(getFieldBoxClasses({ error }), "w-[55%] text-right", { minWidth })}
+      boxStyle={tw.style(getFieldBoxClasses({ error }), "w-[55%]", { minWidth })}
       {...inputProps}
     />
   );

@@ -3,12 +3,12 @@ import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { RowLabel } from "@/components/ui/RowLabel";
-import { TextInput } from "@/components/ui/TextInput";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFontScale } from "@/hooks/useFontScale";
 import { parseWholeNumber } from "@/lib/text/parseNumber";
 import { useTheme } from "@/theme/ThemeProvider";
 import { FieldMessage } from "./FieldMessage";
+import { InputBox } from "./InputBox";
 
 const INPUT_WIDTH = 56;
 
@@ -70,7 +70,7 @@ export function Stepper({
           <Touchable aria-label={`Decrease ${label}`} onPress={() => stepValue(-1)} style={buttonStyle}>
             <Icon name="remove" />
           </Touchable>
-          <TextInput
+          <InputBox
             aria-label={`${label} count`}
             accessibilityHint={error}
             variant="figure"
@@ -79,9 +79,8 @@ export function Stepper({
             onChangeText={onChangeText}
             onBlur={onBlur}
             keyboardType="number-pad"
-            returnKeyType="done"
-            selectTextOnFocus
-            style={tw.style("rounded-input text-center", error && "bg-errorSubtle text-error", { width })}
+            boxStyle={tw.style("rounded-input", error && "bg-errorSubtle", { width })}
+            style={tw.style("text-center", error && "text-error")}
           />
           <Touchable aria-label={`Increase ${label}`} onPress={() => stepValue(1)} style={buttonStyle}>
             <Icon name="add" />

@@ -20,6 +20,7 @@ export function NextStepRow({ incubation, today }: NextStepRowProps): ReactNode 
   const step: Step = getNextStep(incubation, today) ?? { kind: "hatch", date: getHatchDate(incubation) };
 
   function renderStatus(): ReactNode {
+    if (incubation.eggsHatched) return <Badge label={`${incubation.eggsHatched} hatched`} tone="primary" />;
     if (step.date < today) return <Badge label="Late" tone="warning" icon="hourglass" />;
     if (areRemindersOff && step.date <= addDays(today, 1)) {
       return (

@@ -2,6 +2,7 @@ import { StackActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { FormScreen } from "@/components/form/FormScreen";
 import { Stepper } from "@/components/form/Stepper";
+import { EggsSetPrompt } from "@/components/incubation/EggsSetPrompt";
 import { Footnote } from "@/components/ui/Footnote";
 import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -73,12 +74,18 @@ export function CandlingForm({ incubation, entry }: CandlingFormProps): ReactNod
           action={{ label: "Weigh them instead", onPress: switchToWeighing }}
         />
       )}
+      <EggsSetPrompt incubation={incubation} />
       <RowGroup>
         <Stepper label="Clear" description="Never started" {...clearField} />
         <Stepper label="Stopped" description="Blood ring or no growth" {...stoppedField} />
         <StatRow stats={getStats(saveLogEntry(incubation, draft), draft)} />
       </RowGroup>
       <Footnote style={tw`text-center`}>Not sure about an egg? Leave it in and look again.</Footnote>
+      {incubation.isFertileCountManual && (
+        <Footnote style={tw`text-center`}>
+          You entered the fertile count yourself, so candling leaves it as it is.
+        </Footnote>
+      )}
       <NoteField />
       <EntryDateField incubation={incubation} />
     </FormScreen>

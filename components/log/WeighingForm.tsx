@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { FormScreen } from "@/components/form/FormScreen";
 import { NumberField } from "@/components/form/NumberField";
 import { Stepper } from "@/components/form/Stepper";
+import { EggsSetPrompt } from "@/components/incubation/EggsSetPrompt";
 import { Footnote } from "@/components/ui/Footnote";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -45,6 +46,12 @@ export function WeighingForm({ incubation, entry }: WeighingFormProps): ReactNod
   const eggCountField = useTextField(form.control, "eggCount");
   const gramsPerEgg = getGramsPerEgg(createWeighing(values));
 
+  // The figure is what the scale showed, so changing the unit relabels it and does not convert it.
+  function handleUnitChange(unit: WeightUnit): void {
+    form.setValue("weight", formatWeightInput(values));
+    form.setValue("unit", unit, { shouldDirty: true });
+  }
+
   async function handleSubmit(submittedValues: WeighingValues): Promise<void> {
     await saveEntry(createWeighing(submittedValues));
     updatePreferences({ weightUnit: submittedValues.unit });
@@ -52,6 +59,7 @@ export function WeighingForm({ incubation, entry }: WeighingFormProps): ReactNod
 
   return (
     <FormScreen form={form} title="Weighing" onSubmit={handleSubmit} onDelete={deleteEntry}>
+      <EggsSetPrompt incubation={incubation} />
       <RowGroup>
         <NumberField
           label="Total weight"
@@ -76,7 +84,7 @@ export function WeighingForm({ incubation, entry }: WeighingFormProps): ReactNod
               label="Weight unit"
               segments={UNIT_SEGMENTS}
               value={values.unit}
-              onChange={(unit) => form.setValue("unit", unit)}
+              onChange={handleUnitChange}
             />
           }
         />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { EggTile } from "@/components/egg/EggTile";
 import { FormScreen } from "@/components/form/FormScreen";
 import { Stepper } from "@/components/form/Stepper";
+import { EggsSetPrompt } from "@/components/incubation/EggsSetPrompt";
 import { Footnote } from "@/components/ui/Footnote";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
@@ -58,8 +59,16 @@ export function FinishForm({ incubation }: FinishFormProps): ReactNode {
           {incubation.varietyName} · {formatRunName(incubation)}
         </Text>
       </View>
+      <EggsSetPrompt incubation={incubation} />
       <RowGroup>
-        <Stepper label="Hatched" description={`Of ${incubation.eggsSet} set`} isOptional {...hatchedField} />
+        <Stepper
+          label="Hatched"
+          description={
+            incubation.eggsFertile === null ? `Of ${incubation.eggsSet} set` : `Of ${incubation.eggsFertile} fertile`
+          }
+          isOptional
+          {...hatchedField}
+        />
         <HatchDateField
           schedule={incubation}
           today={today}

@@ -4,5 +4,5 @@ import { useTheme } from "@/theme/ThemeProvider";
 
 export function LoadingState(): ReactNode {
   const { tw, colors } = useTheme();
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={tw`grow py-4`} />;
+  return <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.primary} style={tw`grow py-4`} />;
 }

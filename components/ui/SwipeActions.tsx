@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import type { MenuAction } from "@/hooks/useActionMenu";
+import type { MenuAction } from "@/contexts/ActionMenuContext";
 import { useTheme } from "@/theme/ThemeProvider";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme/typography";
 import { Text } from "./Text";

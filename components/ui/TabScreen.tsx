@@ -20,7 +20,7 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
               {subtitle}
             </Text>
           )}
-          <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="title" role="heading" allowFontScaling={false}>
             {title}
           </Text>
         </View>

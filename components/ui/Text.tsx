@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeProvider";
 import { FONT_FAMILIES, TEXT_VARIANTS, type FontName, type TextVariant } from "@/theme/typography";
@@ -16,11 +16,15 @@ export function Text({ variant = "body", font, color = "text", isTabular, style,
   const { colors } = useTheme();
   const { fontSize, lineHeight, font: variantFont, maxScale } = TEXT_VARIANTS[variant];
 
+  // Android keeps scaling a line height after the font size has reached its limit.
+  const isAtScaleLimit = PixelRatio.getFontScale() > (props.maxFontSizeMultiplier ?? maxScale);
+
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
-        { fontSize, lineHeight, fontFamily: FONT_FAMILIES[font ?? variantFont], color: colors[color] },
+        { fontSize, fontFamily: FONT_FAMILIES[font ?? variantFont], color: colors[color] },
+        !isAtScaleLimit && { lineHeight },
         isTabular && { fontVariant: ["tabular-nums"] },
         style,
       ]}

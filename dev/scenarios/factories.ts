@@ -1,5 +1,5 @@
 import { getVariety } from "@/lib/catalog/catalog";
-import type { IsoDate } from "@/lib/dates/calendarDate";
+import { getLocalInstant, type IsoDate } from "@/lib/dates/calendarDate";
 import { deriveFertileCount } from "@/lib/incubation/counts";
 import { getInitialFields, getVarietySettings } from "@/lib/incubation/newIncubation";
 import type { Incubation } from "@/lib/incubation/schema";
@@ -15,7 +15,7 @@ export function createSequentialId(): string {
 export function buildIncubation(overrides: Partial<Incubation> = {}): Incubation {
   const { varietyId = "chicken", setDate = "2025-03-01", eggsFertile = null } = overrides;
   return deriveFertileCount({
-    ...getInitialFields(createSequentialId(), new Date(`${setDate}T00:00:00Z`)),
+    ...getInitialFields(createSequentialId(), getLocalInstant(setDate, "08:00")),
     ...getVarietySettings(getVariety(varietyId)),
     incubatorName: "Incubator A",
     setDate,

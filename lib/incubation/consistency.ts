@@ -26,13 +26,13 @@ function findOffsetViolations({ candleDay, stopRotationDay, pipDay, periodDays }
   const violations: Violation[] = [];
   if (candleDay >= stopRotationDay) {
     violations.push(
-      { path: ["candleDay"], message: `Candling must be before lockdown on day ${stopRotationDay}.` },
-      { path: ["stopRotationDay"], message: `Lockdown must be after candling on day ${candleDay}.` },
+      { path: ["candleDay"], message: `Candling must be before day ${stopRotationDay}.` },
+      { path: ["stopRotationDay"], message: `This must be after candling on day ${candleDay}.` },
     );
   }
   if (stopRotationDay > pipDay) {
     violations.push(
-      { path: ["stopRotationDay"], message: `Lockdown can't be after pipping on day ${pipDay}.` },
+      { path: ["stopRotationDay"], message: `This can't be after pipping on day ${pipDay}.` },
       { path: ["pipDay"], message: `Pipping must be on day ${stopRotationDay} or later.` },
     );
   }

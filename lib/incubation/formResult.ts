@@ -56,3 +56,13 @@ export function findFormErrors(run: RunFields, values: IncubationFormValues): Fi
     hatchTempF: errors.hatchTempF && temperatureMessage,
   };
 }
+
+/** Warns when lockdown has become at least two days longer than prefilled, as after extending only the period. */
+export function getLockdownHint({ prefill, periodDays, stopRotationDay }: IncubationFormValues): string | undefined {
+  if (!prefill) return undefined;
+  const lockdownDays = (parseWholeNumber(periodDays) ?? NaN) - (parseWholeNumber(stopRotationDay) ?? NaN);
+  const prefilledDays = prefill.periodDays - prefill.stopRotationDay;
+  return lockdownDays >= prefilledDays + 2
+    ? `That is ${lockdownDays} days before the hatch; ${prefilledDays} is usual.`
+    : undefined;
+}

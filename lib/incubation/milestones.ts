@@ -1,5 +1,5 @@
-import { addDays, compareDates, countDaysBetween, type IsoDate } from "@/lib/dates/calendarDate";
-import type { IncubationMethod, Offsets } from "./schema";
+import { addDays, compareDates, countDaysBetween, getLocalDate, type IsoDate } from "@/lib/dates/calendarDate";
+import type { Incubation, IncubationMethod, Offsets } from "./schema";
 
 export const MILESTONE_KINDS = ["candle", "stopRotation", "pip", "hatch"] as const;
 
@@ -58,17 +58,22 @@ export function getDayNumber({ setDate }: Pick<Schedule, "setDate">, date: IsoDa
   return countDaysBetween(setDate, date);
 }
 
-/** Returns the first step dated `today` or later, or null after the hatch date. */
-export function getNextStep(schedule: Schedule, today: IsoDate): Step | null {
-  const dayNumber = getDayNumber(schedule, today);
-  if (dayNumber < 0) return { kind: "set", date: schedule.setDate };
+/** Returns whether the eggs are still to be set: before the set date, and on it when the run was planned earlier. */
+export function isSetPending({ setDate, createdAt }: Incubation, today: IsoDate): boolean {
+  return setDate > today || (setDate === today && getLocalDate(new Date(createdAt)) < today);
+}
 
-  const kind = MILESTONE_KINDS.find((candidate) => schedule[OFFSET_FIELD_BY_KIND[candidate]] >= dayNumber);
-  return kind ? { kind, date: addDays(schedule.setDate, schedule[OFFSET_FIELD_BY_KIND[kind]]) } : null;
+/** Returns the first step dated `today` or later, or null after the hatch date. */
+export function getNextStep(run: Incubation, today: IsoDate): Step | null {
+  if (isSetPending(run, today)) return { kind: "set", date: run.setDate };
+
+  const dayNumber = getDayNumber(run, today);
+  const kind = MILESTONE_KINDS.find((candidate) => run[OFFSET_FIELD_BY_KIND[candidate]] >= dayNumber);
+  return kind ? { kind, date: addDays(run.setDate, run[OFFSET_FIELD_BY_KIND[kind]]) } : null;
 }
 
 /** Sorts by the date of the next step. A run past its hatch date sorts by that date, and so comes first. */
-export function sortByNextStep<Run extends Schedule>(runs: Run[], today: IsoDate): Run[] {
+export function sortByNextStep(runs: Incubation[], today: IsoDate): Incubation[] {
   return runs
     .map((run) => ({ run, date: getNextStep(run, today)?.date ?? getHatchDate(run) }))
     .sort((first, second) => compareDates(first.date, second.date))

@@ -6,7 +6,7 @@ import { logEntrySchema, sumRemovedEggs, type Candling, type LogEntry, type Weig
 
 type EntryErrors = Partial<Record<keyof Candling | keyof Weighing, string>>;
 
-const NO_EGGS_MESSAGE = "Enter how many eggs you set first, under Eggs on the run.";
+const NO_EGGS_MESSAGE = "Enter how many eggs you set first.";
 
 /** Adds `entry` to the log, or replaces the entry with its id. Entries with one date keep their order. */
 export function saveLogEntry(incubation: Incubation, entry: LogEntry): Incubation {

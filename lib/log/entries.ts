@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { createIntegerSchema, EGG_COUNT_LIMITS, isoDateSchema } from "@/lib/incubation/limits";
 
-export const MAX_NOTE_LENGTH = 2000;
-export const MAX_WEIGHT_GRAMS = 1_000_000;
+const MAX_NOTE_LENGTH = 2000;
+const MAX_WEIGHT_GRAMS = 1_000_000;
 
 const noteSchema = z.string().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
 const entryFields = { id: z.uuid(), date: isoDateSchema };

@@ -11,6 +11,9 @@ export type WeighingValues = { id: string; date: IsoDate; weight: number | strin
 /** "1,250" is 1250 with a thousands separator and 1.25 with a decimal comma. */
 const AMBIGUOUS_GRAMS = /^[1-9]\d{0,2},\d{3}$/;
 
+/** Heavier than any bird's egg, which rules out the thousands reading. */
+const MAX_EGG_GRAMS = 2500;
+
 export function getStoredWeighingValues(
   { id, date, totalWeightGrams, eggCount }: Weighing,
   unit: WeightUnit,
@@ -51,5 +54,7 @@ export function findWeighingFormErrors(
 function findAmbiguityError(values: WeighingValues): string | undefined {
   const text = formatWeightInput(values).trim();
   if (values.unit !== "g" || !AMBIGUOUS_GRAMS.test(text)) return undefined;
-  return `${text} can be read two ways. Enter ${text.replace(",", "")} or ${text.slice(0, -1)}.`;
+  const thousandsReading = Number(text.replace(",", ""));
+  if (thousandsReading / createWeighing(values).eggCount > MAX_EGG_GRAMS) return undefined;
+  return `${text} can be read two ways. Enter ${thousandsReading} or ${text.slice(0, -1)}.`;
 }

@@ -12,6 +12,8 @@ const REMINDER_FIELDS = [
   "stopRotationDay",
   "pipDay",
   "periodDays",
+  "incTempF",
+  "hatchTempF",
   "incRH",
   "hatchRH",
   "hasSetReminder",

@@ -59,7 +59,7 @@ test("a run's menu shares that run alone", async () => {
   const { files } = await renderCalendar();
   await pressButton("Set eggs");
 
-  await chooseRunAction("Add to calendar");
+  await chooseRunAction("Add to calendar (.ics file)");
 
   expect(countSharedEvents(files)).toBe(5);
 });

@@ -106,6 +106,18 @@ describe("egg counts", () => {
     expect(await readRuns()).toMatchObject([{ eggsSet: 11, eggsFertile: 11 }]);
   });
 
+  test("a count's error does not outlive an edit of the run", async () => {
+    await renderDetail({ eggsSet: 8 });
+    await fillField("Fertile count", "10");
+
+    await pressButton("Edit");
+    await fillField("Eggs set count", "12");
+    await pressButton("Save");
+
+    expect(screen.queryByRole("alert")).toBeNull();
+    expect(screen.getByLabelText("Fertile count")).toHaveDisplayValue("");
+  });
+
   test("emptying a field clears its count", async () => {
     const { readRuns } = await renderDetail({ eggsFertile: 10 });
 

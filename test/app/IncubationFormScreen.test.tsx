@@ -142,6 +142,14 @@ describe("validation", () => {
     expect(screen.queryByRole("alert")).toBeNull();
   });
 
+  test("a much longer period warns that lockdown has not moved", async () => {
+    await renderChickenForm();
+
+    await typeText("Hatch", "28");
+
+    expect(screen.getByText("That is 10 days before the hatch; 3 is usual.")).toBeOnTheScreen();
+  });
+
   test("Save without a bird asks for one", async () => {
     await renderApp();
     await pressButton("Start one");

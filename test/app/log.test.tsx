@@ -9,6 +9,7 @@ import {
   pickValue,
   pressButton,
   pressControl,
+  typeText,
 } from "../support/actions";
 import { renderApp } from "../support/renderApp";
 
@@ -29,6 +30,25 @@ describe("candling", () => {
 
     expect(screen.getByLabelText("Fertile count")).toHaveDisplayValue("10");
     expect(screen.getByText("9 still developing")).toBeOnTheScreen();
+  });
+
+  test("the candle-day action reopens today's candling", async () => {
+    await renderDetail({ log: [buildCandling("2025-03-08", 2, 0)] });
+
+    await pressButton("Edit today's candling");
+
+    expect(screen.getByLabelText("Clear count")).toHaveDisplayValue("2");
+  });
+
+  test("a missing egg count can be entered in the same form", async () => {
+    const { readRuns } = await renderDetail({ eggsSet: 0 });
+
+    await pressButton("Add candling");
+    await typeText("Eggs set count", "12");
+    await pressButton("Increase Clear");
+    await pressButton("Save");
+
+    expect(await readRuns()).toMatchObject([{ eggsSet: 12, eggsFertile: 11 }]);
   });
 
   test("a corrected fertile count survives a later candling", async () => {

@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { buildIncubation } from "@/dev/scenarios/factories";
-import { fillField, openFormWithBird, openRun, pickValue, pressButton, pressControl } from "../support/actions";
+import {
+  fillField,
+  openFormWithBird,
+  openRun,
+  pickValue,
+  pressButton,
+  pressControl,
+  selectVariety,
+} from "../support/actions";
 import { renderApp } from "../support/renderApp";
 
 test.each([
@@ -97,4 +105,22 @@ test("cooling is not offered for a chicken", async () => {
   await openFormWithBird("Chicken");
 
   expect(screen.queryByText("Cool and mist reminder")).toBeNull();
+});
+
+test("a picked hatch date holds when the bird changes", async () => {
+  const { readRuns } = await renderApp();
+  await openFormWithBird("Chicken");
+  await pickValue("Hatch date", "2025-04-30");
+
+  await pressButton("Change");
+  await selectVariety("Duck");
+  await pressButton("Save");
+
+  expect(await readRuns()).toMatchObject([{ setDate: "2025-04-02", periodDays: 28 }]);
+});
+
+test("a planned run still shows Set eggs on its set date", async () => {
+  await renderApp({ incubations: [buildIncubation({ createdAt: "2025-02-20T10:00:00.000Z" })] });
+
+  expect(screen.getByRole("button", { name: "Chicken" })).toHaveTextContent(/Set eggsSat, Mar 1Today/);
 });

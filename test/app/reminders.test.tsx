@@ -113,6 +113,17 @@ describe("pressing a reminder", () => {
     expect(screen.getByText(/Run 2 · Set/)).toBeOnTheScreen();
   });
 
+  test("asks before it closes a changed form", async () => {
+    const run = buildIncubation();
+    const { reminders } = await renderApp({ incubations: [run], outcomes: { ownership: "owned" } });
+    await openFormWithBird();
+
+    await runAndSettle(() => reminders.pressReminder(run.id));
+    await chooseMenuOption("Discard changes");
+
+    expect(screen.getByText("Timeline")).toBeOnTheScreen();
+  });
+
   test("opens home when its run was deleted", async () => {
     const { reminders } = await renderApp();
     await openTab("Settings");

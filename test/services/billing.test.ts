@@ -32,6 +32,12 @@ test.each([[[]], [[{ displayPrice: "" }]]])("getProduct rejects the product list
   await expect(dependencies.billing.getProduct()).rejects.toThrow("no price");
 });
 
+test("a cancelled sign-in during Restore shows no native exception text", async () => {
+  store.restorePurchases.mockRejectedValue(new Error("UnexpectedException: PurchaseError"));
+
+  expect((await restoreUpgrade(dependencies)).message).toMatch(/^The restore didn't finish/);
+});
+
 describe("buying", () => {
   test.each([true, false])("unlocks when emitsEvent is %j", async (emitsEvent) => {
     store.completeNextRequest(PURCHASE, { emitsEvent });

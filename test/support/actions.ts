@@ -36,7 +36,8 @@ export async function pickValue(label, value) {
 
 /** Selects an option of the open action sheet: native on iOS, and drawn by the library on Android. */
 export async function chooseMenuOption(label) {
-  if (Platform.OS !== "ios") return pressButton(label);
+  if (Platform.OS !== "ios")
+    return runAndSettle(() => fireEvent.press(screen.getAllByRole("button", { name: label }).at(-1)));
   const [{ options }, onSelect] = ActionSheetIOS.showActionSheetWithOptions.mock.lastCall;
   expect(options).toContain(label);
   await runAndSettle(() => onSelect(options.indexOf(label)));

@@ -9,7 +9,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-glass-effect", () => ({ GlassView: "GlassView", isLiquidGlassAvailable: jest.fn(() => false) }));
+jest.mock("expo-glass-effect", () => ({
+  GlassView: "GlassView",
+  isLiquidGlassAvailable: () => jest.requireActual("react-native").Platform.OS === "ios",
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{}]), useCalendars: jest.fn() }));
 

@@ -4,6 +4,7 @@ import { Notice, type NoticeAction } from "@/components/ui/Notice";
 import type { IsoDate } from "@/lib/dates/calendarDate";
 import { getGuidance } from "@/lib/incubation/guidance";
 import type { Incubation } from "@/lib/incubation/schema";
+import { getCandlings } from "@/lib/log/entries";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
 import { usePreferences } from "@/stores/preferencesStore";
 
@@ -22,14 +23,16 @@ export function GuidanceNotice({ incubation, today, onFinish }: GuidanceNoticePr
   const { kind, title, message } = getGuidance(incubation, today, unit);
 
   function getAction(): NoticeAction | undefined {
-    if (kind === "candle")
+    if (kind === "candle") {
+      // Reopens today's entry, because a second entry would count the same eggs twice.
+      const entry = getCandlings(incubation.log).findLast(({ date }) => date === today);
       return {
-        label: "Record what you see",
-        onPress: () => navigation.navigate("CandlingForm", { incubationId: incubation.id }),
+        label: entry ? "Edit today's candling" : "Record what you see",
+        onPress: () => navigation.navigate("CandlingForm", { incubationId: incubation.id, entry }),
       };
-    const hasResult = (kind === "hatch" || kind === "late") && incubation.eggsHatched !== null;
-    if (kind === "archive" || hasResult) return { label: "Finish this run", onPress: onFinish };
-    return undefined;
+    }
+    const canFinish = kind === "archive" || kind === "late" || (kind === "hatch" && incubation.eggsHatched !== null);
+    return canFinish ? { label: "Finish this run", onPress: onFinish } : undefined;
   }
 
   return <Notice {...GUIDANCE_STYLES[kind]} title={title} message={message} action={getAction()} />;

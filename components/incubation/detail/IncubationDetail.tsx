@@ -9,6 +9,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import { useIncubationActions } from "@/hooks/useIncubationActions";
 import { useToday } from "@/hooks/useToday";
+import { getHatchDate } from "@/lib/incubation/milestones";
 import type { Incubation } from "@/lib/incubation/schema";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
 import { DetailHeader } from "./DetailHeader";
@@ -25,6 +26,14 @@ export function IncubationDetail({ incubation }: IncubationDetailProps): ReactNo
   const today = useToday();
   const { finishIncubation, getMenuActions } = useIncubationActions(navigation.goBack);
   const isActive = incubation.status === "active";
+
+  // From hatch day on, counting chicks is the main task, so the counts come first.
+  const isHatchDue = today >= getHatchDate(incubation);
+  const eggsSection = isActive && (
+    <Section title="Eggs">
+      <EggCountsPanel incubation={incubation} today={today} />
+    </Section>
+  );
 
   // The key scrolls back to the top when the run is archived, which is where its result appears.
   return (
@@ -43,13 +52,10 @@ export function IncubationDetail({ incubation }: IncubationDetailProps): ReactNo
           <LossesSection incubation={incubation} />
         </>
       )}
+      {isHatchDue && eggsSection}
       <TargetsSection incubation={incubation} today={today} />
       <TimelineSection incubation={incubation} today={today} />
-      {isActive && (
-        <Section title="Eggs">
-          <EggCountsPanel incubation={incubation} today={today} />
-        </Section>
-      )}
+      {!isHatchDue && eggsSection}
       {incubation.eggSource !== "" && <Footnote>Egg source: {incubation.eggSource}</Footnote>}
       <LogSection incubation={incubation} today={today} />
     </ScrollScreen>

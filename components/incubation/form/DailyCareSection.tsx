@@ -3,6 +3,7 @@ import { useController, useFormContext } from "react-hook-form";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { ActionRow } from "@/components/ui/ActionRow";
+import { Footnote } from "@/components/ui/Footnote";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { isWaterfowl } from "@/lib/catalog/catalog";
@@ -60,6 +61,12 @@ export function DailyCareSection({ varietyId }: DailyCareSectionProps): ReactNod
             <DateTimeField mode="time" label="Cooling time" value={coolingTime} onChange={setCoolingTime} />
           )}
         </RowGroup>
+      )}
+      {(turningTimes.length > 0 || coolingTime !== null) && (
+        <Footnote>
+          A phone holds only 50 reminders, and milestones come first. When a reminder asks you to open Pipwell, tap it
+          so that the next ones arrive.
+        </Footnote>
       )}
     </Section>
   );

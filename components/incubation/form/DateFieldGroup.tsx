@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { SwitchField } from "@/components/form/SwitchField";
@@ -18,12 +18,23 @@ type DateFieldGroupProps = {
 };
 
 export function DateFieldGroup({ today, canPlanBackward }: DateFieldGroupProps): ReactNode {
-  const { control } = useFormContext<IncubationFormValues>();
+  const { control, setValue } = useFormContext<IncubationFormValues>();
   const { field: setDateField, fieldState } = useController({ control, name: "setDate" });
   const { field: reminderField } = useController({ control, name: "hasSetReminder" });
   const periodDays = parseIntegerInRange(useWatch({ control, name: "periodDays" }), DAY_LIMITS);
-  const [plannedSetDate, setPlannedSetDate] = useState<IsoDate>();
+  const [plannedHatchDate, setPlannedHatchDate] = useState<IsoDate | null>(null);
   const setDate = setDateField.value;
+
+  // A picked hatch date holds when the bird or the period changes, until the keeper picks a set date.
+  useEffect(() => {
+    if (plannedHatchDate === null || periodDays === null) return;
+    setValue("setDate", getSetDateForHatch(plannedHatchDate, periodDays), { shouldDirty: true });
+  }, [plannedHatchDate, periodDays, setValue]);
+
+  function handleSetDateChange(date: IsoDate): void {
+    setPlannedHatchDate(null);
+    setDateField.onChange(date);
+  }
 
   function renderHatchDate(period: number): ReactNode {
     const hatchDate = getHatchDate({ setDate, periodDays: period });
@@ -37,13 +48,7 @@ export function DateFieldGroup({ today, canPlanBackward }: DateFieldGroupProps):
       );
     }
 
-    function handleChange(pickedDate: IsoDate): void {
-      const date = getSetDateForHatch(pickedDate, period);
-      setPlannedSetDate(date);
-      setDateField.onChange(date);
-    }
-
-    const isPlannedInPast = plannedSetDate === setDate && setDate < today;
+    const isPlannedInPast = plannedHatchDate !== null && setDate < today;
     return (
       <DateTimeField
         mode="date"
@@ -55,7 +60,7 @@ export function DateFieldGroup({ today, canPlanBackward }: DateFieldGroupProps):
             ? `To hatch then, the eggs had to be set ${formatRelativeDate(setDate, today).toLowerCase()}.`
             : undefined
         }
-        onChange={handleChange}
+        onChange={setPlannedHatchDate}
       />
     );
   }
@@ -68,7 +73,7 @@ export function DateFieldGroup({ today, canPlanBackward }: DateFieldGroupProps):
         description="Counts as day 0"
         value={setDate}
         error={fieldState.error?.message}
-        onChange={setDateField.onChange}
+        onChange={handleSetDateChange}
       />
       {periodDays !== null && renderHatchDate(periodDays)}
       {setDate > today && (

@@ -18,9 +18,9 @@ test("a run opened in °C and saved untouched is unchanged", () => {
 });
 
 test.each([
-  ["candleDay", "18", "Candling must be before lockdown on day 18."],
-  ["stopRotationDay", "7", "Lockdown must be after candling on day 7."],
-  ["stopRotationDay", "21", "Lockdown can't be after pipping on day 20."],
+  ["candleDay", "18", "Candling must be before day 18."],
+  ["stopRotationDay", "7", "This must be after candling on day 7."],
+  ["stopRotationDay", "21", "This can't be after pipping on day 20."],
   ["pipDay", "17", "Pipping must be on day 18 or later."],
   ["pipDay", "22", "Pipping can't be after the hatch on day 21."],
   ["periodDays", "19", "The hatch can't be before pipping on day 20."],

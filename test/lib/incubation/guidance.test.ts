@@ -21,3 +21,14 @@ test("never mentions an incubator's controls for a broody run", () => {
     expect(getGuidance(run, addDays(run.setDate, day), "F").message).not.toMatch(/incubator|humidity|\blid\b|turning/i);
   }
 });
+
+test.each(["2025-03-19", "2025-03-20", "2025-03-21"])("names the hatching temperature on %s", (today) => {
+  expect(getGuidance(buildIncubation({ hatchTempF: 99 }), today, "C").message).toContain("37.2 °C");
+});
+
+test.each([
+  [9, "All hatched"],
+  [8, "2 days past hatch day"],
+])("after hatch day, %i hatched of 9 fertile reads %j", (eggsHatched, expectedTitle) => {
+  expect(getGuidance(buildIncubation({ eggsFertile: 9, eggsHatched }), "2025-03-24", "F").title).toBe(expectedTitle);
+});

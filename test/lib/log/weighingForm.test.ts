@@ -21,3 +21,7 @@ test("refuses grams that could have a thousands separator or a decimal comma", (
     "1,250 can be read two ways. Enter 1250 or 1,25.",
   );
 });
+
+test("accepts milligrams with a decimal comma when no egg could weigh the thousands reading", () => {
+  expect(findWeighingFormErrors(buildIncubation(), { ...values, weight: "26,495" }, "2025-03-01")).toEqual({});
+});

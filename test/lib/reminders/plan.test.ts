@@ -18,9 +18,9 @@ function buildStaggeredRuns(runCount) {
 }
 
 describe("milestones", () => {
-  test("the lockdown reminder names the run, the action and the humidity", () => {
+  test("the lockdown reminder names the run, the action and the hatching targets", () => {
     expect(planPending([buildIncubation({ runNumber: 12 })])[1].text).toBe(
-      "Run 12 – Incubator A: stop turning eggs today, raise humidity to 70 % and keep the lid closed.",
+      "Run 12 – Incubator A: stop turning eggs today, raise humidity to 70 % and keep the lid closed. Set the temperature to 99.0 °F (37.2 °C).",
     );
   });
 

@@ -1,18 +1,17 @@
-import { useActionSheet } from "@expo/react-native-action-sheet";
-import { useEffect, useState } from "react";
-import { Keyboard } from "react-native";
+import { ActionSheetProvider, type ActionSheetProviderRef } from "@expo/react-native-action-sheet";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActionMenuContext, type ActionMenu, type MenuAction } from "@/contexts/ActionMenuContext";
 import { useTheme } from "@/theme/ThemeProvider";
 import { FONT_FAMILIES } from "@/theme/typography";
 
-export type MenuAction = { label: string; isDestructive?: boolean; onSelect: () => void };
-type ActionMenu = { title?: string; message?: string; actions: MenuAction[]; cancelLabel?: string };
+type ActionMenuProviderProps = { children: ReactNode };
 
-/** Returns a function that shows a themed action sheet, with a cancel option after `actions`. */
-export function useActionMenu(): (menu: ActionMenu) => void {
-  const { showActionSheetWithOptions } = useActionSheet();
+export function ActionMenuProvider({ children }: ActionMenuProviderProps): ReactNode {
   const { tw, colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const sheetRef = useRef<ActionSheetProviderRef>(null);
   const [selectedAction, setSelectedAction] = useState<MenuAction>();
 
   // On Android the library calls back before its sheet has unmounted, and drops a second sheet opened at that point.
@@ -20,16 +19,16 @@ export function useActionMenu(): (menu: ActionMenu) => void {
     selectedAction?.onSelect();
   }, [selectedAction]);
 
-  return ({ title, message, actions, cancelLabel = "Cancel" }) => {
-    // Android draws the sheet in the app's window, where the keyboard would cover it.
+  function showActionMenu({ title, message, actions, cancelLabel = "Cancel" }: ActionMenu): void {
     Keyboard.dismiss();
-    showActionSheetWithOptions(
+    sheetRef.current?.showActionSheetWithOptions(
       {
         title,
         message,
         options: [...actions.map((action) => action.label), cancelLabel],
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: actions.flatMap((action, index) => (action.isDestructive ? [index] : [])),
+        useModal: true,
         userInterfaceStyle: scheme,
         destructiveColor: colors.error,
         containerStyle: tw.style("rounded-t-card bg-surface px-1", { paddingBottom: insets.bottom + 8 }),
@@ -43,5 +42,18 @@ export function useActionMenu(): (menu: ActionMenu) => void {
         if (action) setSelectedAction({ ...action });
       },
     );
-  };
+  }
+
+  // The library's provider is a sibling: as a parent it changes its wrapper view whenever a sheet opens or closes,
+  // which on Android detaches and reattaches every native screen.
+  return (
+    <ActionMenuContext value={showActionMenu}>
+      {children}
+      <View style={tw`absolute`}>
+        <ActionSheetProvider ref={sheetRef}>
+          <View />
+        </ActionSheetProvider>
+      </View>
+    </ActionMenuContext>
+  );
 }
