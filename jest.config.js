@@ -2,7 +2,7 @@
 process.env.LC_ALL = "en_US.UTF-8";
 
 const sharedConfig = {
-  testEnvironment: "<rootDir>/test/support/TimeZoneEnvironment.js",
+  testEnvironment: "<rootDir>/test/support/TestEnvironment.js",
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 };
 

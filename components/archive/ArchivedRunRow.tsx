@@ -16,26 +16,27 @@ export function ArchivedRunRow({ incubation, actions }: ArchivedRunRowProps): Re
   const showActionMenu = useActionMenu();
   const { id, eggsSet, eggsHatched } = incubation;
 
-  // The key closes the swipe when the list recycles this row for another run.
   return (
-    <SwipeActions key={id} actions={actions}>
-      <IncubationRow
-        incubation={incubation}
-        referenceDate={incubation.setDate}
-        trailing={
-          <RowValue
-            value={formatPercentage(calculateRates(incubation).hatchOfSet)}
-            detail={eggsHatched === null ? `${eggsSet} set` : `${eggsHatched} of ${eggsSet}`}
-          />
-        }
-        indicator={null}
-        onPress={() => navigation.navigate("IncubationDetail", { incubationId: id })}
-        onLongPress={() => showActionMenu({ title: formatRunName(incubation), actions })}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
-        }
-      />
+    <SwipeActions itemId={id} actions={actions}>
+      {(isSwipedOpen) => (
+        <IncubationRow
+          incubation={incubation}
+          referenceDate={incubation.setDate}
+          trailing={
+            <RowValue
+              value={formatPercentage(calculateRates(incubation).hatchOfSet)}
+              detail={eggsHatched === null ? `${eggsSet} set` : `${eggsHatched} of ${eggsSet}`}
+            />
+          }
+          indicator={null}
+          onPress={() => !isSwipedOpen && navigation.navigate("IncubationDetail", { incubationId: id })}
+          onLongPress={() => showActionMenu({ title: formatRunName(incubation), actions })}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
+          }
+        />
+      )}
     </SwipeActions>
   );
 }

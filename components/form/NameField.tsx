@@ -9,6 +9,8 @@ import { getFieldBoxClasses } from "./fieldStyle";
 import { InputBox } from "./InputBox";
 
 const MIN_INPUT_WIDTH = 126;
+/** A longer value moves the input below its label, at full width. */
+const MAX_INLINE_LENGTH = 16;
 const MAX_SUGGESTION_COUNT = 20;
 
 type NameFieldProps = {
@@ -32,7 +34,11 @@ export function NameField({ label, suggestions, error, ...inputProps }: NameFiel
       accessibilityHint={error}
       font={inputProps.value === "" ? "regular" : "semibold"}
       autoCorrect={false}
-      boxStyle={tw.style(getFieldBoxClasses({ error }), "w-[55%]", { minWidth })}
+      boxStyle={tw.style(
+        getFieldBoxClasses({ error }),
+        inputProps.value.length > MAX_INLINE_LENGTH ? "w-full" : "w-[55%]",
+        { minWidth },
+      )}
       {...inputProps}
     />
   );

@@ -17,6 +17,8 @@ import { NextStepRow } from "./NextStepRow";
 import { ProgressBar } from "./ProgressBar";
 
 const MIN_NAME_WIDTH = 96;
+/** A longer incubator name gets a line of its own, across the card. */
+const MAX_INLINE_NAME_LENGTH = 18;
 
 type IncubationCardProps = { incubation: Incubation; today: IsoDate; onFinish: (incubationId: string) => void };
 
@@ -26,6 +28,16 @@ export function IncubationCard({ incubation, today, onFinish }: IncubationCardPr
   const minWidth = MIN_NAME_WIDTH * useFontScale();
   const dayCounter = getDayCounter(incubation, today);
   const isReadyToArchive = getPhase(incubation, today) === "readyToArchive";
+  const hasLongName = incubation.incubatorName.length > MAX_INLINE_NAME_LENGTH;
+
+  const runName = (
+    <View style={tw`flex-row items-center gap-1`}>
+      <MethodIcon method={incubation.method} />
+      <Text variant="secondary" color="textSecondary" style={tw`flex-1`}>
+        {formatRunName(incubation)}
+      </Text>
+    </View>
+  );
 
   return (
     <Card style={tw`mb-3 px-0 py-0`}>
@@ -37,12 +49,7 @@ export function IncubationCard({ incubation, today, onFinish }: IncubationCardPr
           <EggTile varietyId={incubation.varietyId} size={52} />
           <View style={[tw`flex-1 gap-0.5`, { minWidth }]}>
             <Text variant="section">{incubation.varietyName}</Text>
-            <View style={tw`flex-row items-center gap-1`}>
-              <MethodIcon method={incubation.method} />
-              <Text variant="secondary" color="textSecondary" style={tw`flex-1`}>
-                {formatRunName(incubation)}
-              </Text>
-            </View>
+            {!hasLongName && runName}
           </View>
           <View style={tw`items-end`}>
             <Text variant="figure">{dayCounter.primaryText}</Text>
@@ -51,6 +58,7 @@ export function IncubationCard({ incubation, today, onFinish }: IncubationCardPr
             </Text>
           </View>
         </View>
+        {hasLongName && runName}
         <ProgressBar schedule={incubation} today={today} />
         {!isReadyToArchive && <NextStepRow incubation={incubation} today={today} />}
       </Touchable>

@@ -15,9 +15,8 @@ export function SharedIncubatorNotice({ incubation, today }: SharedIncubatorNoti
   const conflicts = findLockdownConflicts(incubation, activeRuns, today);
   if (conflicts.length === 0) return null;
 
-  const sentences = conflicts
-    .slice(0, MAX_DESCRIBED_CONFLICT_COUNT)
-    .map((conflict) => describeLockdownConflict(conflict, today));
+  const describedConflicts = conflicts.length <= MAX_DESCRIBED_CONFLICT_COUNT ? conflicts : conflicts.slice(0, 1);
+  const sentences = describedConflicts.map((conflict) => describeLockdownConflict(conflict, today));
   const otherCount = conflicts.length - sentences.length;
   if (otherCount > 0) sentences.push(`${formatCount(otherCount, "more run overlaps", "more runs overlap")} too.`);
   sentences.push("Move eggs to a separate hatcher for their lockdown if you can.");

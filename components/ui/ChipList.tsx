@@ -32,7 +32,7 @@ export function ChipList({ labels, selectedLabel, onSelect }: ChipListProps): Re
           >
             <View
               style={tw.style(
-                "rounded-full border px-3.5 py-2",
+                "max-w-60 rounded-[20px] border px-3.5 py-2",
                 isSelected ? "border-text bg-text" : "border-border bg-surface",
               )}
             >

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { MenuAction } from "@/contexts/ActionMenuContext";
@@ -7,12 +7,18 @@ import { COMPACT_MAX_FONT_SCALE } from "@/theme/typography";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-type SwipeActionsProps = { actions: MenuAction[]; children: ReactNode };
+type SwipeActionsProps = { itemId: string; actions: MenuAction[]; children: (isOpen: boolean) => ReactNode };
 
 /** Reveals `actions` when a row of a GroupedList is swiped to the left. */
-export function SwipeActions({ actions, children }: SwipeActionsProps): ReactNode {
+export function SwipeActions({ itemId, actions, children }: SwipeActionsProps): ReactNode {
   const { tw } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const isOpen = openItemId === itemId;
+
+  // The list recycles this row for other items. Resetting it is much cheaper than mounting it again.
+  if (openItemId !== null && !isOpen) setOpenItemId(null);
+  useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   function renderActions(_progress: unknown, _translation: unknown, swipeable: SwipeableMethods): ReactNode {
     return (
@@ -42,14 +48,15 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactNod
 
   return (
     <Swipeable
+      ref={swipeableRef}
       renderRightActions={renderActions}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
+      onSwipeableWillClose={() => setOpenItemId(null)}
       containerStyle={tw`-mx-4`}
       childrenContainerStyle={tw`bg-surface px-4`}
     >
-      <View style={{ pointerEvents: isOpen ? "none" : "auto" }}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }

@@ -16,6 +16,8 @@ type SearchDocument = {
 
 const FIELD_BOOSTS = { name: 3, group: 3, aliases: 1, scientificName: 1, joinedNames: 0.5 };
 const KIND_BOOSTS: Record<Variety["kind"], number> = { anyBreed: 4, breed: 1.5, species: 1 };
+/** A bird with a keeper's published period is likelier to be the one being hatched. */
+const KEPT_BIRD_BOOST = 1.3;
 /** MiniSearch rounds this to one edit for a term of 3 to 7 letters and two edits for 8 to 12. */
 const EDITS_PER_LETTER = 0.2;
 
@@ -83,11 +85,15 @@ function getSearchIndex(): MiniSearch<SearchDocument> {
       processTerm: (term) => term,
       prefix: true,
       boost: FIELD_BOOSTS,
-      boostDocument: (_id, _term, storedFields) => KIND_BOOSTS[(storedFields as SearchDocument).variety.kind],
+      boostDocument: (_id, _term, storedFields) => getVarietyBoost((storedFields as SearchDocument).variety),
     },
   });
   searchIndex.addAll(getVarieties().map(createSearchDocument));
   return searchIndex;
+}
+
+function getVarietyBoost({ kind, periodBasis }: Variety): number {
+  return KIND_BOOSTS[kind] * (periodBasis === "keeper" ? KEPT_BIRD_BOOST : 1);
 }
 
 function createSearchDocument(variety: Variety): SearchDocument {

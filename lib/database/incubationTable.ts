@@ -37,10 +37,10 @@ export async function readIncubation(database: Database, id: string): Promise<In
   return row ? parseRow(row) : null;
 }
 
-/** Returns the incubations with `status`, latest set date first. */
+/** Returns the incubations with `status`, latest set date first. An edit of other fields never changes the order. */
 export async function readIncubations(database: Database, status: Incubation["status"]): Promise<Incubation[]> {
   const rows = await database.getAllAsync<IncubationRow>(
-    "SELECT * FROM incubations WHERE status = ? ORDER BY setDate DESC, createdAt DESC",
+    "SELECT * FROM incubations WHERE status = ? ORDER BY setDate DESC, createdAt DESC, id DESC",
     [status],
   );
   return rows.map(parseRow);

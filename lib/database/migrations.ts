@@ -36,7 +36,7 @@ const MIGRATIONS = [
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   );
-  CREATE INDEX incubationsByStatus ON incubations (status, setDate, createdAt);
+  CREATE INDEX incubationsByStatus ON incubations (status, setDate, createdAt, id);
   CREATE INDEX incubationsWithReminders ON incubations (notificationIds) WHERE notificationIds != '[]';
 
   CREATE TABLE entitlement (

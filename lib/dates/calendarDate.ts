@@ -1,7 +1,4 @@
 import dayjs from "dayjs";
-import utc from "dayjs/plugin/utc";
-
-dayjs.extend(utc);
 
 /** A calendar date without a time zone, as YYYY-MM-DD. String order is chronological order. */
 export type IsoDate = string;
@@ -9,21 +6,21 @@ export type IsoDate = string;
 /** A wall-clock time, as HH:mm. */
 export type TimeOfDay = string;
 
-const ISO_DATE_FORMAT = "YYYY-MM-DD";
+const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Returns `date` plus `dayCount` days. The arithmetic is in UTC, where every day has 24 hours. */
+/** Returns `date` plus `dayCount` days. An ISO date parses as UTC, where every day has 24 hours. */
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return dayjs.utc(date).add(dayCount, "day").format(ISO_DATE_FORMAT);
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns the days from `startDate` to `endDate`: negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): IsoDate {
-  return dayjs(instant).format(ISO_DATE_FORMAT);
+  return dayjs(instant).format("YYYY-MM-DD");
 }
 
 /** Returns the wall-clock time of `instant` in the device's time zone. */

@@ -22,6 +22,7 @@ export function pressControl(name: string | RegExp): Step {
   return async (page) => {
     await findControl(page, name).click();
     await page.waitForTimeout(ANIMATION_MS);
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   };
 }
 

@@ -27,7 +27,7 @@ test("archiving a run cancels its reminders", async () => {
 });
 
 test("a stepper tap makes no notification call", async () => {
-  const { reminders } = await renderApp({ incubations: [buildIncubation()] });
+  const { reminders } = await renderApp({ incubations: [buildIncubation(), buildIncubation({ runNumber: 2 })] });
   await openRun();
   const spies = ["scheduleReminder", "cancelReminder", "getScheduledReminders", "getPermissionStatus"].map((name) =>
     jest.spyOn(reminders, name),

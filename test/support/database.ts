@@ -1,8 +1,7 @@
-import initSqlJs from "sql.js";
 import { openConnection } from "@/lib/database/connection";
 import { writeIncubation } from "@/lib/database/incubationTable";
 
-const sqlJsPromise = initSqlJs();
+const sqlJsPromise = globalThis.initSqlJs();
 
 /** Returns an empty in-memory SQLite database that implements `Database`. */
 export async function createTestDatabase() {

@@ -21,5 +21,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+  measureItemLayout: jest.fn(() => ({ x: 0, y: 0, width: 390, height: 80 })),
 }));

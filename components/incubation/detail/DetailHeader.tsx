@@ -13,6 +13,12 @@ import { useTheme } from "@/theme/ThemeProvider";
 
 /** The width of Edit and the menu button. */
 const BUTTONS_WIDTH = 108;
+const MAX_TITLE_LENGTH = 20;
+
+/** IncubationSummary shows a variety name that does not fit. */
+export function fitsInHeader(varietyName: string): boolean {
+  return varietyName.length <= MAX_TITLE_LENGTH;
+}
 
 type DetailHeaderProps = { incubation: Incubation; actions: MenuAction[] };
 
@@ -31,7 +37,11 @@ export function DetailHeader({ incubation, actions }: DetailHeaderProps): ReactN
   return (
     <ScreenHeader
       title={incubation.varietyName}
-      center={<HeaderTitle sideWidth={BUTTONS_WIDTH}>{incubation.varietyName}</HeaderTitle>}
+      center={
+        <HeaderTitle sideWidth={BUTTONS_WIDTH}>
+          {fitsInHeader(incubation.varietyName) ? incubation.varietyName : `Run ${incubation.runNumber}`}
+        </HeaderTitle>
+      }
       right={
         <View style={tw`flex-row items-center`}>
           {isActive && (

@@ -10,6 +10,7 @@ import { getDayCounter } from "@/lib/incubation/phase";
 import { formatRunName } from "@/lib/incubation/runName";
 import type { Incubation } from "@/lib/incubation/schema";
 import { useTheme } from "@/theme/ThemeProvider";
+import { fitsInHeader } from "./DetailHeader";
 
 type IncubationSummaryProps = { incubation: Incubation; today: IsoDate };
 
@@ -28,6 +29,11 @@ export function IncubationSummary({ incubation, today }: IncubationSummaryProps)
           {secondaryText}
         </Text>
       </Text>
+      {!fitsInHeader(incubation.varietyName) && (
+        <Text variant="section" style={tw`text-center`}>
+          {incubation.varietyName}
+        </Text>
+      )}
       <Text variant="secondary" color="textSecondary" style={tw`mt-0.5 text-center`}>
         {formatRunName(incubation)} · Set {formatDate(incubation.setDate, today)}
       </Text>
