@@ -2,8 +2,8 @@ import Constants from "expo-constants";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { SettingsGroup } from "@/components/settings/SettingsGroup";
-import { SettingsRow } from "@/components/settings/SettingsRow";
+import { TileRow } from "@/components/settings/TileRow";
+import { TitledGroup } from "@/components/settings/TitledGroup";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Text } from "@/components/ui/Text";
 import type { ScreenProps } from "@/navigation/routes";
@@ -21,32 +21,32 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactNode {
         </Text>
         <Text color="textSecondary">Version {Constants.expoConfig?.version}</Text>
       </View>
-      <SettingsGroup title="Privacy">
+      <TitledGroup title="Privacy">
         <Text style={tw`py-4`}>
           Your records stay on this phone and in its own system backups. Pipwell has no account, server, ads or
           tracking. It contacts only your app store, about the upgrade. A file leaves only when you share it.
         </Text>
-      </SettingsGroup>
-      <SettingsGroup title="The figures">
+      </TitledGroup>
+      <TitledGroup title="The figures">
         <Text style={tw`py-4`}>
           Periods and settings come from published sources and are a starting point. Eggs, incubators and thermometers
           vary, so check against your incubator’s manual and your own results.
         </Text>
-      </SettingsGroup>
-      <SettingsGroup title="Credits">
-        <SettingsRow
+      </TitledGroup>
+      <TitledGroup title="Credits">
+        <TileRow
           icon="library"
           tileColor="green"
           title="Data sources"
           onPress={() => navigation.navigate("Sources", {})}
         />
-        <SettingsRow
+        <TileRow
           icon="code-slash"
           tileColor="grey"
           title="Open-source licences"
           onPress={() => navigation.navigate("Licences")}
         />
-      </SettingsGroup>
+      </TitledGroup>
     </ScrollScreen>
   );
 }

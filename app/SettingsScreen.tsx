@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { UnitControl } from "@/components/incubation/UnitControl";
 import { AppSettings } from "@/components/settings/AppSettings";
+import { IconTile } from "@/components/settings/IconTile";
 import { RecordSettings } from "@/components/settings/RecordSettings";
 import { ReminderSettings } from "@/components/settings/ReminderSettings";
-import { SettingsIcon } from "@/components/settings/SettingsIcon";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <Row
             title="Temperature shown first"
-            leading={<SettingsIcon icon="thermometer" tileColor="orange" />}
+            leading={<IconTile icon="thermometer" tileColor="orange" />}
             trailing={<UnitControl value={primaryUnit} onChange={(unit) => updatePreferences({ primaryUnit: unit })} />}
             hasControl
           />

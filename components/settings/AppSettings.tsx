@@ -4,8 +4,8 @@ import { useBillingMutation, useIsUnlocked } from "@/hooks/useEntitlement";
 import { restoreUpgrade, type UpgradeOutcome } from "@/lib/billing/entitlement";
 import { getOutcomeMessage } from "@/lib/billing/outcomeMessages";
 import { useRootNavigation } from "@/navigation/useRootNavigation";
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
+import { TileRow } from "./TileRow";
+import { TitledGroup } from "./TitledGroup";
 
 export function AppSettings(): ReactNode {
   const navigation = useRootNavigation();
@@ -13,28 +13,28 @@ export function AppSettings(): ReactNode {
   const { mutateAsync: restorePurchase, isPending: isRestoring } = useBillingMutation(restoreUpgrade);
 
   return (
-    <SettingsGroup title="Pipwell">
-      <SettingsRow
+    <TitledGroup title="Pipwell">
+      <TileRow
         icon="infinite"
         tileColor="pink"
         title="Unlimited incubations"
         value={isUnlocked ? "Unlocked" : "Upgrade"}
         onPress={() => navigation.navigate("Upgrade", {})}
       />
-      <SettingsRow
+      <TileRow
         icon="refresh"
         tileColor="grey"
         title="Restore purchases"
         isBusy={isRestoring}
         onPress={() => restorePurchase().then(showOutcome, showWriteErrorToast)}
       />
-      <SettingsRow
+      <TileRow
         icon="information"
         tileColor="grey"
         title="About and sources"
         onPress={() => navigation.navigate("About")}
       />
-    </SettingsGroup>
+    </TitledGroup>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useShareArchiveCsv, useShareBackup } from "@/hooks/useFileExports";
 import { useRestoreBackup } from "@/hooks/useRestoreBackup";
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsRow } from "./SettingsRow";
+import { TileRow } from "./TileRow";
+import { TitledGroup } from "./TitledGroup";
 
 export function RecordSettings(): ReactNode {
   const csvExport = useShareArchiveCsv();
@@ -10,28 +10,28 @@ export function RecordSettings(): ReactNode {
   const { startRestore, isRestoring } = useRestoreBackup();
 
   return (
-    <SettingsGroup title="Your records">
-      <SettingsRow
+    <TitledGroup title="Your records">
+      <TileRow
         icon="grid"
         tileColor="green"
         title="Export archive as CSV"
         isBusy={csvExport.isPending}
         onPress={csvExport.mutate}
       />
-      <SettingsRow
+      <TileRow
         icon="save"
         tileColor="blue"
         title="Back up everything"
         isBusy={backupExport.isPending}
         onPress={backupExport.mutate}
       />
-      <SettingsRow
+      <TileRow
         icon="download"
         tileColor="teal"
         title="Restore from a backup"
         isBusy={isRestoring}
         onPress={startRestore}
       />
-    </SettingsGroup>
+    </TitledGroup>
   );
 }

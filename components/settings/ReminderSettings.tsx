@@ -5,9 +5,9 @@ import { useReminderState } from "@/contexts/ReminderContext";
 import { useServices } from "@/contexts/ServicesContext";
 import type { ReminderStatus } from "@/lib/reminders/sync";
 import { updatePreferences, usePreferences } from "@/stores/preferencesStore";
-import { SettingsGroup } from "./SettingsGroup";
-import { SettingsIcon } from "./SettingsIcon";
-import { SettingsRow } from "./SettingsRow";
+import { IconTile } from "./IconTile";
+import { TileRow } from "./TileRow";
+import { TitledGroup } from "./TitledGroup";
 
 const STATUS_LABELS: Record<ReminderStatus, string> = {
   granted: "On",
@@ -22,8 +22,8 @@ export function ReminderSettings(): ReactNode {
   const notifyTime = usePreferences((preferences) => preferences.notifyTime);
 
   return (
-    <SettingsGroup title="Reminders">
-      <SettingsRow
+    <TitledGroup title="Reminders">
+      <TileRow
         icon="notifications"
         tileColor="red"
         title="Notifications"
@@ -33,12 +33,12 @@ export function ReminderSettings(): ReactNode {
       <DateTimeField
         mode="time"
         label="Time of day"
-        leading={<SettingsIcon icon="time" tileColor="amber" />}
+        leading={<IconTile icon="time" tileColor="amber" />}
         value={notifyTime}
         onChange={(time) => updatePreferences({ notifyTime: time })}
       />
       {Platform.OS === "android" && (
-        <SettingsRow
+        <TileRow
           icon="battery-half"
           tileColor="green"
           title="Battery settings"
@@ -46,6 +46,6 @@ export function ReminderSettings(): ReactNode {
           onPress={reminders.openBatterySettings}
         />
       )}
-    </SettingsGroup>
+    </TitledGroup>
   );
 }

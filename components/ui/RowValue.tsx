@@ -11,7 +11,9 @@ export function RowValue({ value, detail }: RowValueProps): ReactNode {
 
   return (
     <View style={tw`items-end`}>
-      <Text font="semibold">{value}</Text>
+      <Text font="semibold" isTabular>
+        {value}
+      </Text>
       {detail !== undefined && (
         <Text variant="secondary" color="textSecondary">
           {detail}

@@ -107,6 +107,17 @@ export const SCENES: Record<string, Scene> = {
     scenario: "busy-season",
     steps: [pressControl("Emu"), addWeight, fillField("Total weight", "2240"), saveForm, pressControl("Weight loss")],
   },
+  "weight-too-fast": {
+    scenario: "parrot-egg",
+    steps: [
+      pressControl("Amazon"),
+      addWeight,
+      fillField("Total weight", "20.5"),
+      saveForm,
+      pressControl("Weight loss"),
+    ],
+  },
+  "weight-missing-egg-count": { scenario: "empty", steps: [openForm, openPicker, openChicken, saveForm, addWeight] },
   "finish-form": {
     scenario: "every-phase",
     steps: [pressControl("Finish and archive?"), pressControl("Add the day they hatched")],

@@ -4,9 +4,9 @@ import { Overline } from "@/components/ui/Overline";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useTheme } from "@/theme/ThemeProvider";
 
-type SettingsGroupProps = { title: string; children: ReactNode };
+type TitledGroupProps = { title: string; children: ReactNode };
 
-export function SettingsGroup({ title, children }: SettingsGroupProps): ReactNode {
+export function TitledGroup({ title, children }: TitledGroupProps): ReactNode {
   const { tw } = useTheme();
 
   return (

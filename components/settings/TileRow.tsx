@@ -3,9 +3,9 @@ import { ActivityIndicator } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/theme/ThemeProvider";
-import { SettingsIcon, type SettingsIconProps } from "./SettingsIcon";
+import { IconTile, type IconTileProps } from "./IconTile";
 
-type SettingsRowProps = SettingsIconProps & {
+type TileRowProps = IconTileProps & {
   title: string;
   subtitle?: string;
   value?: string;
@@ -13,14 +13,14 @@ type SettingsRowProps = SettingsIconProps & {
   onPress: () => void;
 };
 
-export function SettingsRow({ icon, tileColor, value, isBusy, ...rowProps }: SettingsRowProps): ReactNode {
+export function TileRow({ icon, tileColor, value, isBusy, ...rowProps }: TileRowProps): ReactNode {
   const { colors } = useTheme();
   const valueText = value !== undefined && <Text color="textSecondary">{value}</Text>;
 
   return (
     <Row
       {...rowProps}
-      leading={<SettingsIcon icon={icon} tileColor={tileColor} />}
+      leading={<IconTile icon={icon} tileColor={tileColor} />}
       trailing={isBusy ? <ActivityIndicator color={colors.primary} aria-hidden /> : valueText}
       disabled={isBusy}
       aria-busy={isBusy}

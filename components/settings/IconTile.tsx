@@ -4,9 +4,9 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { TILE_COLORS } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeProvider";
 
-export type SettingsIconProps = { icon: IconName; tileColor: keyof typeof TILE_COLORS };
+export type IconTileProps = { icon: IconName; tileColor: keyof typeof TILE_COLORS };
 
-export function SettingsIcon({ icon, tileColor }: SettingsIconProps): ReactNode {
+export function IconTile({ icon, tileColor }: IconTileProps): ReactNode {
   const { tw } = useTheme();
 
   return (
