@@ -22,7 +22,7 @@ export function WeightChart({ weightLoss, periodDays, unit }: WeightChartProps):
   const { width, onLayout } = useLayoutWidth();
   const { points, projection } = weightLoss;
   const bandPoints = getBandPoints(weightLoss, periodDays);
-  const projectedPoints = projection ? [...points.slice(-1), { day: periodDays, grams: projection.hatchGrams }] : [];
+  const projectedPoints = projection?.line ?? [];
 
   const allPoints = [...points, ...bandPoints, ...projectedPoints];
   const lastDay = Math.max(periodDays, ...points.map(({ day }) => day));

@@ -23,8 +23,8 @@ export type WeightLoss = {
   target: Range;
   /** The weight per egg on day 0: as weighed, or else from the fitted line. Null when neither is available. */
   startGrams: number | null;
-  /** The fitted line's percentage loss and weight per egg on hatch day; null while it is too early or implausible. */
-  projection: { loss: number; hatchGrams: number } | null;
+  /** The percentage loss by hatch day, and the fitted line from the last weighing to it. Null without a usable fit. */
+  projection: { loss: number; line: WeightPoint[] } | null;
   status: LossStatus;
 };
 
@@ -51,7 +51,10 @@ export function analyzeWeightLoss(incubation: Incubation): WeightLoss {
     points,
     target,
     startGrams: startGrams ?? intercept,
-    projection: { loss, hatchGrams },
+    projection: {
+      loss,
+      line: [Math.max(...days), incubation.periodDays].map((day) => ({ day, grams: intercept + slope * day })),
+    },
     status: compareWithTarget(loss, target),
   };
 }
