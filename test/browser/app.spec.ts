@@ -38,3 +38,14 @@ test("a live switch to the dark scheme restyles the open screen", async ({ page 
 
   await expect(page.getByLabel("Incubator name")).toHaveCSS("color", "rgb(245, 243, 240)");
 });
+
+test("the confirmation sheet opens after the menu sheet has closed", async ({ page }) => {
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "More actions" }).click();
+
+  // The sheet ignores taps while it animates in.
+  await expect(async () => {
+    await page.getByRole("button", { name: "Delete", exact: true }).click({ timeout: 5000 });
+    await expect(page.getByText("Delete this run?")).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
+});
