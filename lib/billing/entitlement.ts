@@ -1,6 +1,6 @@
 import type { Connection } from "@/lib/database/connection";
 import { readEntitlement, revokeEntitlement, writeEntitlement } from "@/lib/database/entitlementTable";
-import { PRODUCT_ID, type Billing, type OwnershipResult } from "./billing";
+import { PRODUCT_ID, type Billing, type OwnershipResult, type StoreFailure } from "./billing";
 
 export type BillingDependencies = { connection: Connection; billing: Billing; getNow: () => Date };
 
@@ -25,42 +25,47 @@ export async function buyUpgrade(dependencies: BillingDependencies): Promise<Upg
     await grantEntitlement(dependencies, result.purchaseToken);
     return { status: "purchased" };
   }
-  if (result.error === "cancelled" || result.error === "pending") return { status: result.error };
 
   const isOwned = result.error === "alreadyOwned" && (await restoreUpgrade(dependencies)).status === "restored";
-  return isOwned ? { status: "alreadyOwned" } : { status: "failed", message: result.message };
+  return isOwned ? { status: "alreadyOwned" } : getFailureOutcome(result);
 }
 
-export function restoreUpgrade(dependencies: BillingDependencies): Promise<UpgradeOutcome> {
-  return reconcileEntitlement(dependencies, () => dependencies.billing.restorePurchase());
+export async function restoreUpgrade(dependencies: BillingDependencies): Promise<UpgradeOutcome> {
+  const { billing } = dependencies;
+  const result = await reconcileEntitlement(dependencies, () => billing.restorePurchase());
+  if (!result.ok) return getFailureOutcome(result);
+  if (result.purchaseToken !== null) return { status: "restored" };
+  return { status: (await isStoreReachable(billing)) ? "nothingToRestore" : "unreachable" };
 }
 
 /** Detects a purchase or a refund that happened outside the app. It shows no prompt. */
-export function checkEntitlement(dependencies: BillingDependencies): Promise<UpgradeOutcome> {
-  return reconcileEntitlement(dependencies, () => dependencies.billing.queryPurchase());
+export async function checkEntitlement(dependencies: BillingDependencies): Promise<void> {
+  await reconcileEntitlement(dependencies, () => dependencies.billing.queryPurchase());
 }
 
+/** Grants or revokes the entitlement according to the result of `getOwnership`, and returns that result. */
 async function reconcileEntitlement(
   dependencies: BillingDependencies,
   getOwnership: () => Promise<OwnershipResult>,
-): Promise<UpgradeOutcome> {
+): Promise<OwnershipResult> {
   const { connection, billing } = dependencies;
   const entitlement = await connection.runQuery(readEntitlement);
   const result = await getOwnership();
+  if (!result.ok) return result;
 
-  if (!result.ok) {
-    const { error, message } = result;
-    return error === "cancelled" || error === "pending" ? { status: error } : { status: "failed", message };
-  }
   if (result.purchaseToken !== null) {
     await grantEntitlement(dependencies, result.purchaseToken);
-    return { status: "restored" };
-  }
-
-  // An offline store also lists no purchase, so absence counts only when the store can return a price.
-  const product = await billing.getProduct().catch(() => null);
-  if (!product) return { status: "unreachable" };
-  if (entitlement?.unlocked)
+  } else if (entitlement?.unlocked && (await isStoreReachable(billing))) {
     await connection.runTransaction((database) => revokeEntitlement(database, entitlement.verifiedAt));
-  return { status: "nothingToRestore" };
+  }
+  return result;
+}
+
+/** An offline store also lists no purchase, so absence counts only when the store can return a price. */
+async function isStoreReachable(billing: Billing): Promise<boolean> {
+  return (await billing.getProduct().catch(() => null)) !== null;
+}
+
+function getFailureOutcome({ error, message }: StoreFailure): UpgradeOutcome {
+  return error === "cancelled" || error === "pending" ? { status: error } : { status: "failed", message };
 }

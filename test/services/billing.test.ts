@@ -38,6 +38,18 @@ test("a cancelled sign-in during Restore shows no native exception text", async 
   expect((await restoreUpgrade(dependencies)).message).toMatch(/^The restore didn't finish/);
 });
 
+test("the check of a free install requests no price", async () => {
+  await checkEntitlement(dependencies);
+
+  expect(store.fetchProducts).not.toHaveBeenCalled();
+});
+
+test("Restore reports an unreachable store, not an absent purchase", async () => {
+  store.fetchProducts.mockRejectedValue(new Error("network-error"));
+
+  expect(await restoreUpgrade(dependencies)).toEqual({ status: "unreachable" });
+});
+
 describe("buying", () => {
   test.each([true, false])("unlocks when emitsEvent is %j", async (emitsEvent) => {
     store.completeNextRequest(PURCHASE, { emitsEvent });
