@@ -1,4 +1,5 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
+import { useRequiredContext } from "./useRequiredContext";
 
 export type MenuAction = { label: string; isDestructive?: boolean; onSelect: () => void };
 export type ActionMenu = { title?: string; message?: string; actions: MenuAction[]; cancelLabel?: string };
@@ -7,7 +8,5 @@ export const ActionMenuContext = createContext<((menu: ActionMenu) => void) | nu
 
 /** Returns a function that shows an action sheet, with a cancel option after the menu's actions. */
 export function useActionMenu(): (menu: ActionMenu) => void {
-  const showActionMenu = use(ActionMenuContext);
-  if (!showActionMenu) throw new Error("useActionMenu requires an ActionMenuProvider");
-  return showActionMenu;
+  return useRequiredContext(ActionMenuContext, "ActionMenuContext");
 }

@@ -1,10 +1,9 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
 import type { Connection } from "@/lib/database/connection";
+import { useRequiredContext } from "./useRequiredContext";
 
 export const ConnectionContext = createContext<Connection | null>(null);
 
 export function useConnection(): Connection {
-  const connection = use(ConnectionContext);
-  if (!connection) throw new Error("useConnection requires a ConnectionContext provider");
-  return connection;
+  return useRequiredContext(ConnectionContext, "ConnectionContext");
 }

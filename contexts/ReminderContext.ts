@@ -1,5 +1,6 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
 import type { ReminderStatus } from "@/lib/reminders/sync";
+import { useRequiredContext } from "./useRequiredContext";
 
 export type ReminderState = {
   /** The result of the latest sync; null until the first one finishes. */
@@ -14,7 +15,5 @@ export type ReminderState = {
 export const ReminderContext = createContext<ReminderState | null>(null);
 
 export function useReminderState(): ReminderState {
-  const state = use(ReminderContext);
-  if (!state) throw new Error("useReminderState requires a ReminderContext provider");
-  return state;
+  return useRequiredContext(ReminderContext, "ReminderContext");
 }

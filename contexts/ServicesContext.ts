@@ -1,10 +1,11 @@
-import { createContext, use, type ComponentType } from "react";
+import { createContext, type ComponentType } from "react";
 import type { Billing } from "@/lib/billing/billing";
 import type { SpeciesExtras } from "@/lib/catalog/speciesExtras";
 import type { Connection } from "@/lib/database/connection";
 import type { Database } from "@/lib/database/database";
 import type { Files } from "@/lib/files/files";
 import type { Reminders } from "@/lib/reminders/reminders";
+import { useRequiredContext } from "./useRequiredContext";
 
 /** The picker is mounted while it is open. It renders inline, or opens a dialog and calls `onClose` afterwards. */
 export type DateTimePickerProps = {
@@ -33,7 +34,5 @@ export type Services = {
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error("useServices requires a ServicesContext provider");
-  return services;
+  return useRequiredContext(ServicesContext, "ServicesContext");
 }

@@ -17,7 +17,7 @@ import { showToast, showWriteErrorToast } from "./toasts";
 
 type Mutation<Variables> = UseMutationResult<void, Error, Variables>;
 
-// These omit the archive, so that the cost of an edit does not grow with it.
+// Neither refetches the list of archived runs. The usage history does scan every run, so count edits omit it.
 const RECORD_QUERY_KEYS = [queryKeys.incubationById, queryKeys.activeIncubations];
 const SETTINGS_QUERY_KEYS = [...RECORD_QUERY_KEYS, queryKeys.usageHistory];
 

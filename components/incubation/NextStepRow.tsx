@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { useReminderState } from "@/contexts/ReminderContext";
 import { addDays, type IsoDate } from "@/lib/dates/calendarDate";
 import { formatDate, formatRelativeDate } from "@/lib/dates/formatDate";
-import { getHatchDate, getNextStep, getStepLabel, type Step } from "@/lib/incubation/milestones";
+import { getCurrentStep, getStepLabel } from "@/lib/incubation/milestones";
 import type { Incubation } from "@/lib/incubation/schema";
 import { useTheme } from "@/theme/ThemeProvider";
 import { DueLabel } from "./DueLabel";
@@ -17,7 +17,7 @@ type NextStepRowProps = { incubation: Incubation; today: IsoDate };
 export function NextStepRow({ incubation, today }: NextStepRowProps): ReactNode {
   const { tw } = useTheme();
   const { areRemindersOff } = useReminderState();
-  const step: Step = getNextStep(incubation, today) ?? { kind: "hatch", date: getHatchDate(incubation) };
+  const step = getCurrentStep(incubation, today);
 
   function renderStatus(): ReactNode {
     if (incubation.eggsHatched) return <Badge label={`${incubation.eggsHatched} hatched`} tone="primary" />;

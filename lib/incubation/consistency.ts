@@ -2,6 +2,8 @@ import { formatDateFields } from "@/lib/dates/formatDate";
 import { getWeighings, sumRemovedEggs } from "@/lib/log/entries";
 import type { Incubation, IncubationField } from "./schema";
 
+export const BEFORE_SET_DATE_MESSAGE = "The date can't be before the eggs were set.";
+
 type Violation = { path: [IncubationField]; message: string };
 
 /**
@@ -84,13 +86,13 @@ function findDateViolations({ setDate, actualHatchDate, log }: Incubation): Viol
     const entryDate = formatDateFields(earlierEntry.date, { month: "short", day: "numeric" });
     violations.push(
       { path: ["setDate"], message: `The set date can't be after the log entry of ${entryDate}.` },
-      { path: ["log"], message: "The date can't be before the eggs were set." },
+      { path: ["log"], message: BEFORE_SET_DATE_MESSAGE },
     );
   }
   if (actualHatchDate !== null && actualHatchDate < setDate) {
     violations.push(
       { path: ["setDate"], message: "The set date can't be after the day the eggs hatched." },
-      { path: ["actualHatchDate"], message: "The date can't be before the eggs were set." },
+      { path: ["actualHatchDate"], message: BEFORE_SET_DATE_MESSAGE },
     );
   }
   return violations;

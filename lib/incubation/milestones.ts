@@ -72,10 +72,15 @@ export function getNextStep(run: Incubation, today: IsoDate): Step | null {
   return kind ? { kind, date: addDays(run.setDate, run[OFFSET_FIELD_BY_KIND[kind]]) } : null;
 }
 
+/** Returns the next step, or the overdue hatch when no step is left. */
+export function getCurrentStep(run: Incubation, today: IsoDate): Step {
+  return getNextStep(run, today) ?? { kind: "hatch", date: getHatchDate(run) };
+}
+
 /** Sorts by the date of the next step. A run past its hatch date sorts by that date, and so comes first. */
 export function sortByNextStep(runs: Incubation[], today: IsoDate): Incubation[] {
   return runs
-    .map((run) => ({ run, date: getNextStep(run, today)?.date ?? getHatchDate(run) }))
+    .map((run) => ({ run, date: getCurrentStep(run, today).date }))
     .sort((first, second) => compareDates(first.date, second.date))
     .map(({ run }) => run);
 }

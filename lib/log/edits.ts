@@ -1,4 +1,5 @@
 import { compareDates, type IsoDate } from "@/lib/dates/calendarDate";
+import { BEFORE_SET_DATE_MESSAGE } from "@/lib/incubation/consistency";
 import { deriveFertileCount } from "@/lib/incubation/counts";
 import { findFieldErrors, type Incubation } from "@/lib/incubation/schema";
 import { formatCount } from "@/lib/text/formatCount";
@@ -22,7 +23,7 @@ export function deleteLogEntry(incubation: Incubation, entryId: string): Incubat
 
 /** Validates the date of something that has happened during a run. */
 export function findEventDateError({ setDate }: Incubation, date: IsoDate, today: IsoDate): string | undefined {
-  if (date < setDate) return "The date can't be before the eggs were set.";
+  if (date < setDate) return BEFORE_SET_DATE_MESSAGE;
   return date > today ? "The date can't be in the future." : undefined;
 }
 

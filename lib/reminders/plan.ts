@@ -5,7 +5,7 @@ import type { Reminder } from "./reminders";
 import { getStepReminders } from "./stepReminders";
 
 /** iOS silently drops triggers past 64, and Notifee documents a limit of 50 for Android. */
-const MAX_PENDING_COUNT = 50;
+export const MAX_PENDING_COUNT = 50;
 
 export type ReminderPlan = {
   /** The future reminders that should be scheduled. */

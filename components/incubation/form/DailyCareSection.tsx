@@ -10,6 +10,7 @@ import { isWaterfowl } from "@/lib/catalog/catalog";
 import type { IncubationFormValues } from "@/lib/incubation/formValues";
 import { MAX_TURNING_TIME_COUNT } from "@/lib/incubation/limits";
 import { FIRST_COOLING_DAY } from "@/lib/reminders/careReminders";
+import { MAX_PENDING_COUNT } from "@/lib/reminders/plan";
 
 const DEFAULT_TURNING_TIMES = ["07:00", "14:00", "21:00"];
 const ADDITIONAL_TURNING_TIMES = ["10:30", "17:30", "12:00", "19:00", ...DEFAULT_TURNING_TIMES];
@@ -64,8 +65,8 @@ export function DailyCareSection({ varietyId }: DailyCareSectionProps): ReactNod
       )}
       {(turningTimes.length > 0 || coolingTime !== null) && (
         <Footnote>
-          A phone holds only 50 reminders, and milestones come first. When a reminder asks you to open Pipwell, tap it
-          so that the next ones arrive.
+          A phone holds only {MAX_PENDING_COUNT} reminders, and milestones come first. When a reminder asks you to open
+          Pipwell, tap it so that the next ones arrive.
         </Footnote>
       )}
     </Section>
